@@ -1,0 +1,10 @@
+import { textLength } from './text.js';
+
+export const MAX_QUESTION_LENGTH = 500;
+
+export function questionFault(typed) {
+  if (textLength(typed) === 0) {
+    return 'questionMissing';
+  }
+  return textLength(typed) > MAX_QUESTION_LENGTH ? 'questionTooLong' : null;
+}

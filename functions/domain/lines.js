@@ -1,0 +1,62 @@
+import { addDays, saoPauloDay } from './days.js';
+import { parseIccid } from './iccid.js';
+import { cleanText, textLength } from './text.js';
+
+// Each `…Fault` answers with an error code, or null when all is well.
+
+export const MAX_LABEL_LENGTH = 40;
+export const MAX_SWAP_REASON_LENGTH = 200;
+export const MAX_ROAMING_DAYS = 365;
+
+export const readOnlyFault = line =>
+  line.status === 'cancelled' ? 'lineCancelled' : null;
+
+export const notActiveFault = line =>
+  readOnlyFault(line) ?? (line.status === 'active' ? null : 'lineNotActive');
+
+export const notSuspendedFault = line =>
+  readOnlyFault(line) ??
+  (line.status === 'suspended' ? null : 'lineNotSuspended');
+
+export const cleanLabel = typed => cleanText(typed).replace(/\s+/g, ' ');
+
+export function labelFault(typed) {
+  const length = textLength(cleanLabel(typed));
+  if (length === 0) {
+    return 'labelMissing';
+  }
+  return length > MAX_LABEL_LENGTH ? 'labelTooLong' : null;
+}
+
+export function newIccidFault(typed, line) {
+  const { value, error } = parseIccid(typed);
+  return error ?? (value === line.iccid ? 'iccidUnchanged' : null);
+}
+
+export function swapReasonFault(typed) {
+  if (textLength(typed) === 0) {
+    return 'swapReasonMissing';
+  }
+  return textLength(typed) > MAX_SWAP_REASON_LENGTH
+    ? 'swapReasonTooLong'
+    : null;
+}
+
+export function roamingEndRange(now) {
+  const first = saoPauloDay(now);
+  return { first, last: addDays(first, MAX_ROAMING_DAYS) };
+}
+
+/** A null `lastDay` removes the date. */
+export function roamingEndFault(line, lastDay, now) {
+  if (readOnlyFault(line) || !line.roamingEnabled) {
+    return readOnlyFault(line) ?? 'roamingIsOff';
+  }
+  if (line.pending.roaming) {
+    return 'changePending';
+  }
+  const { first, last } = roamingEndRange(now);
+  return lastDay && (lastDay < first || lastDay > last)
+    ? 'roamingEndInvalid'
+    : null;
+}
