@@ -1,0 +1,2 @@
+export const companyPath = (companyId, ...rest) =>
+  ['companies', companyId, ...rest].join('/');
