@@ -1,0 +1,38 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { toasted } from '../Redux/slices/phoneSlice';
+import { useServices } from './useServices';
+import { useWords } from './useWords';
+
+export const useIsOnline = () => useSelector(state => state.phone.isOnline);
+
+/** The time, renewed every half minute. */
+export const useNow = () => useSelector(state => state.phone.now);
+
+export const useAppConfig = () =>
+  useSelector(state => state.preferences.config);
+
+export function useInstalledApp() {
+  const { version, platform } = useServices().device;
+  return { version, storeUrl: useAppConfig()[`${platform}StoreUrl`] };
+}
+
+export const useLatestToast = () => useSelector(state => state.phone.toast);
+
+export function useToast() {
+  const dispatch = useDispatch();
+  return (text, tone = 'success') => dispatch(toasted({ text, tone }));
+}
+
+/** Opens a page or the dialler. */
+export function useOpenOutside() {
+  const { device } = useServices();
+  const { t } = useWords();
+  const toast = useToast();
+  return async url => {
+    try {
+      await device.links.open(url);
+    } catch {
+      toast(t('errors.linkFailed'), 'danger');
+    }
+  };
+}

@@ -1,0 +1,61 @@
+import { cleanCode, digitsOf, sortVisits } from '@alinha/functions/domain';
+import { useMembership } from './useMembership';
+import { usePagedRead } from './usePagedRead';
+import { useNow } from './usePhone';
+import { joinReads, useRead } from './useRead';
+
+const SHORTEST_PROTOCOL = 6;
+
+const withoutRepeats = rows => [
+  ...new Map(rows.map(row => [row.id, row])).values(),
+];
+
+/** Part of a number finds tickets already listed, offline too; a whole one finds any. */
+export function useTickets(filter, query) {
+  const isSearching = query.trim() !== '';
+  const digits = digitsOf(cleanCode(query));
+  const listed = usePagedRead('tickets', isSearching ? 'all' : filter);
+  const mayBeWhole = digits.length >= SHORTEST_PROTOCOL;
+  const exact = useRead(mayBeWhole && 'ticketsWithProtocol', digits);
+  if (!isSearching || !listed.data) {
+    return listed;
+  }
+  const found = withoutRepeats([
+    ...(exact.data ?? []),
+    ...listed.data.filter(ticket => digits && ticket.protocol.includes(digits)),
+  ]);
+  return found.length === 0 && mayBeWhole
+    ? exact
+    : { ...listed, data: found, loadMore: undefined };
+}
+
+export function useVisits() {
+  const now = useNow();
+  return joinReads(
+    [usePagedRead('endedVisits'), useRead('scheduledVisits')],
+    (ended, scheduled) =>
+      sortVisits(withoutRepeats([...scheduled, ...ended]), now),
+  );
+}
+
+export function useTicket(ticketId) {
+  const now = useNow();
+  const visits = useRead('visitsOfTicket', ticketId);
+  return joinReads(
+    [useRead('ticket', ticketId)],
+    ticket => ticket && { ticket, visits: sortVisits(visits.data ?? [], now) },
+  );
+}
+
+export const useOpenTicketOf = ({ serviceType, serviceRef }) =>
+  useRead(serviceRef && 'openTicketsOfService', serviceType, serviceRef)
+    .data?.[0];
+
+/** Employees have only their own mobile line to choose. */
+export function useFixedServices() {
+  const isManager = useMembership().role === 'manager';
+  const company = useRead(isManager && 'company');
+  return isManager
+    ? joinReads([company], data => data?.fixedServices ?? [])
+    : { data: [] };
+}

@@ -1,0 +1,41 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { clockTicked, launched, userForgotten } from '../events';
+
+const setting =
+  field =>
+  (state, { payload }) => {
+    state[field] = payload;
+  };
+
+/** What is true of this run of the app. None of it is saved. */
+export const phoneSlice = createSlice({
+  name: 'phone',
+  initialState: {
+    version: null,
+    now: null,
+    isOnline: true,
+    isForeground: true,
+    link: null,
+    toast: null,
+  },
+  reducers: {
+    networkChanged: setting('isOnline'),
+    foregroundChanged: setting('isForeground'),
+    linkOpened: setting('link'),
+    linkFollowed: state => ({ ...state, link: null }),
+    toasted: setting('toast'),
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(launched, (state, { payload }) => ({ ...state, ...payload }))
+      .addCase(clockTicked, setting('now'))
+      .addCase(userForgotten, state => ({ ...state, toast: null })),
+});
+
+export const {
+  networkChanged,
+  foregroundChanged,
+  linkOpened,
+  linkFollowed,
+  toasted,
+} = phoneSlice.actions;
