@@ -1,0 +1,33 @@
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ErrorBoundary } from './src/Components/ErrorBoundary';
+import { Toasts } from './src/Components/Toasts';
+import { ServicesContext } from './src/Hooks/useServices';
+import { RootNavigator } from './src/Navigations/RootNavigator';
+
+export default function App({ services }) {
+  return (
+    <ServicesContext value={services}>
+      <Provider store={services.store}>
+        <I18nextProvider i18n={services.i18n}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <KeyboardProvider>
+                <ErrorBoundary>
+                  <RootNavigator />
+                </ErrorBoundary>
+                <Toasts />
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </I18nextProvider>
+      </Provider>
+    </ServicesContext>
+  );
+}

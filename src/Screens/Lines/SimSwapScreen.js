@@ -1,0 +1,83 @@
+import {
+  MAX_SWAP_REASON_LENGTH,
+  newIccidFault,
+  swapReasonFault,
+  textLength,
+} from '@alinha/functions/domain';
+import { useEffect, useState } from 'react';
+import { Button } from '../../Components/Button';
+import { Field } from '../../Components/Field';
+import { LineIdentity } from '../../Components/LineIdentity';
+import { Note } from '../../Components/Note';
+import { FormPage } from '../../Components/Page';
+import { Screen } from '../../Components/Screen';
+import { useLine, useLineOrder } from '../../Hooks/useLines';
+import { useWords } from '../../Hooks/useWords';
+
+function SimSwapForm({ line, onStored }) {
+  const { t, explain } = useWords();
+  const { place, intent, order, error } = useLineOrder(line, 'sim');
+  const [iccid, setIccid] = useState('');
+  const [reason, setReason] = useState('');
+  const [hasTried, setHasTried] = useState(false);
+  const faults = {
+    iccid: newIccidFault(iccid, line),
+    reason: swapReasonFault(reason),
+  };
+  const isStored = Boolean(order);
+
+  useEffect(() => {
+    if (isStored) {
+      onStored();
+    }
+  }, [isStored, onStored]);
+
+  function submit() {
+    setHasTried(true);
+    if (!faults.iccid && !faults.reason) {
+      place('simSwap', { iccid, reason });
+    }
+  }
+
+  return (
+    <FormPage
+      error={error}
+      button={
+        <Button
+          title={t('simSwap.submit')}
+          needsNetwork
+          busy={Boolean(intent)}
+          onPress={submit}
+        />
+      }
+    >
+      <LineIdentity line={line} />
+      <Field
+        label={t('simSwap.iccid')}
+        hint={t('simSwap.iccidHint')}
+        inputMode="numeric"
+        value={iccid}
+        onChangeText={setIccid}
+        error={hasTried && explain(faults.iccid)}
+      />
+      <Field
+        label={t('simSwap.reason')}
+        hint={t('simSwap.reasonHint')}
+        value={reason}
+        onChangeText={setReason}
+        error={hasTried && explain(faults.reason)}
+        counter={{ length: textLength(reason), max: MAX_SWAP_REASON_LENGTH }}
+      />
+      <Note text={t('simSwap.effect')} />
+    </FormPage>
+  );
+}
+
+export function SimSwapScreen({ route, navigation }) {
+  const { t } = useWords();
+  return (
+    <Screen title={t('screens.SimSwap')} read={useLine(route.params.lineId)}>
+      {line => <SimSwapForm line={line} onStored={navigation.goBack} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { colors, tones } from './colors';
+export { radius, shadow, spacing, TOUCH_TARGET } from './metrics';
+export { fonts, typography } from './typography';
