@@ -1,0 +1,31 @@
+import { answerFrom } from './modelAnswers.js';
+
+/** A chat-completions endpoint that needs no model. */
+export function createModel() {
+  let lastRequest = null;
+  let next = null;
+
+  return {
+    handle(request, response) {
+      const {
+        status = 200,
+        stalls,
+        content = answerFrom(request.body.messages),
+      } = next ?? {};
+      lastRequest = request.body;
+      next = null;
+      if (!stalls) {
+        response
+          .status(status)
+          .json({ choices: [{ message: { role: 'assistant', content } }] });
+      }
+    },
+
+    controls: {
+      lastModelRequest: () => lastRequest,
+      nextModelReply(reply) {
+        next = reply;
+      },
+    },
+  };
+}
