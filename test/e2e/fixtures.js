@@ -1,0 +1,44 @@
+import { expect, test as base } from '@playwright/test';
+import { PHONE } from '../support/chromium.js';
+import { driveApp } from '../support/driveApp.js';
+import { control } from '../support/wire.js';
+import { look } from './look.js';
+
+export { addCompany, control } from '../support/wire.js';
+export { expect };
+
+async function lendApp(page, provide) {
+  const errors = [];
+  page.on('pageerror', error => errors.push(error.stack));
+  await provide({
+    ...driveApp(page),
+    look: (name, options) => look(page, name, options),
+  });
+  await control('clearFaults');
+  expect(errors).toEqual([]);
+}
+
+export const test = base.extend({
+  app: ({ page }, provide) => lendApp(page, provide),
+
+  async secondPhone({ browser }, provide) {
+    const context = await browser.newContext(PHONE);
+    await lendApp(await context.newPage(), provide);
+    await context.close();
+  },
+});
+
+/** Lets the next call to a function take effect, but loses its reply. */
+export const loseReplyOf = (app, name, meanwhile) =>
+  app.page.route(
+    `**/${name}`,
+    async route => {
+      await meanwhile?.();
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+export const patchLine = ({ companyId }, id, fields) =>
+  control('patch', { feedId: companyId, type: 'line', id, fields });

@@ -1,0 +1,99 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { fromRoot } from '../../dev/stack/root.js';
+import { PHONE } from '../support/chromium.js';
+
+const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const SIZES = [
+  { width: 320, height: 640 },
+  { width: 430, height: 860 },
+];
+
+/** Waits until fonts have loaded and nothing has moved for a few frames. */
+const settle = page =>
+  page.evaluate(async () => {
+    await document.fonts.ready;
+    const isFading = () =>
+      document
+        .getAnimations()
+        .some(
+          each =>
+            each.playState === 'running' &&
+            each.effect.getTiming().iterations === 1,
+        );
+    let stillFrames = 0;
+    const observer = new MutationObserver(() => (stillFrames = 0));
+    observer.observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+    });
+    while (stillFrames++ < 8 || isFading()) {
+      await new Promise(requestAnimationFrame);
+    }
+    observer.disconnect();
+  });
+
+const chooseLanguage = (page, payload) =>
+  page.evaluate(action => window.services.store.dispatch(action), {
+    type: 'preferences/languageChosen',
+    payload,
+  });
+
+const hiddenHeight = page =>
+  page.evaluate(() =>
+    Math.max(
+      0,
+      ...[...document.querySelectorAll('div')]
+        .filter(
+          each =>
+            !each.closest('[aria-hidden=true]') &&
+            getComputedStyle(each).overflowY === 'auto',
+        )
+        .map(each => each.scrollHeight - each.clientHeight),
+    ),
+  );
+
+async function capture(page, name, whole) {
+  const chosen = await page.evaluate(
+    () => window.services.store.getState().preferences.language,
+  );
+  for (const language of ['en', 'pt-BR']) {
+    await chooseLanguage(page, language);
+    for (const { width, height } of SIZES) {
+      await page.setViewportSize({ width, height });
+      await settle(page);
+      if (whole) {
+        await page.setViewportSize({
+          width,
+          height: Math.min(2000, height + (await hiddenHeight(page))),
+        });
+        await settle(page);
+      }
+      await page.screenshot({
+        path: fromRoot(
+          `test-results/screenshots/${name}.${language}.${width}.png`,
+        ),
+      });
+    }
+  }
+  await chooseLanguage(page, chosen);
+  await page.setViewportSize(PHONE.viewport);
+  await settle(page);
+}
+
+/** Checks the screen with axe, and under `npm run screenshots` captures it; `whole` includes what scrolls. */
+export async function look(page, name, { whole = false } = {}) {
+  await settle(page);
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(WCAG_AA)
+    .setLegacyMode()
+    .analyze();
+  const found = violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
+  );
+  expect.soft(found, `WCAG AA on ${name}`).toEqual([]);
+  if (process.env.SCREENSHOTS) {
+    await capture(page, name, whole);
+  }
+}
