@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#17669B</color>
+</resources>
