@@ -2,12 +2,33 @@ import { Platform, Share } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import AndroidShare from 'react-native-share';
 
-const TIMEOUT_MS = 120 * 1000;
-const PDF_HEADER_IN_BASE64 = 'JVBERi0=';
+const SILENCE_MS = 120 * 1000;
+
+async function save({ url, headers, file, onProgress }) {
+  const task = BlobUtil.config({ path: file, timeout: SILENCE_MS }).fetch(
+    'GET',
+    url,
+    headers,
+  );
+  // On Android the library's timeout covers only connecting, so a stalled download would never end.
+  const startTimer = () => setTimeout(() => task.cancel(), SILENCE_MS);
+  let timer = startTimer();
+  try {
+    return await task.progress((received, total) => {
+      clearTimeout(timer);
+      timer = startTimer();
+      if (total > 0) {
+        onProgress(received / total);
+      }
+    });
+  } finally {
+    clearTimeout(timer);
+  }
+}
 
 /** Bill PDFs, by paths inside one cache folder. */
 export function createFiles() {
-  const { fs } = BlobUtil;
+  const { base64, fs } = BlobUtil;
   const absolute = path =>
     [fs.dirs.CacheDir, 'bills', path].filter(Boolean).join('/');
 
@@ -17,34 +38,35 @@ export function createFiles() {
     }
   }
 
-  async function isPdf(path) {
-    const head = `${path}.head`;
-    await fs.slice(absolute(path), absolute(head), 0, 5);
-    const start = await fs.readFile(absolute(head), 'base64');
-    await remove(head);
-    return start === PDF_HEADER_IN_BASE64;
+  async function readPart(path, start, end) {
+    const part = `${path}.part`;
+    await fs.slice(absolute(path), absolute(part), start, end);
+    const encoded = await fs.readFile(absolute(part), 'base64');
+    await remove(part);
+    return base64.decode(encoded);
   }
+
+  // The end matters too: on iOS the library reports success when the disk fills up.
+  const isWholePdf = async path =>
+    (await readPart(path, 0, 5)) === '%PDF-' &&
+    (await readPart(path, -16)).includes('%%EOF');
 
   return {
     /** With no path, removes every file. */
     remove,
 
-    /** Leaves no file when it fails. The error has the server's `body`, if it sent one. */
-    async downloadPdf({ url, headers, path, onProgress }) {
+    /** Leaves no file when it fails. The error has the server's `body`, if it refused. */
+    async downloadPdf({ path, ...request }) {
       try {
-        const response = await BlobUtil.config({
-          path: absolute(path),
-          timeout: TIMEOUT_MS,
-        })
-          .fetch('GET', url, headers)
-          .progress(
-            (received, total) => total > 0 && onProgress(received / total),
-          );
+        const response = await save({ ...request, file: absolute(path) });
         // The library saves an error page as if it were the file.
-        if (response.info().status !== 200 || !(await isPdf(path))) {
-          throw Object.assign(new Error('Not a PDF'), {
+        if (response.info().status !== 200) {
+          throw Object.assign(new Error('Download refused'), {
             body: await fs.readFile(absolute(path), 'utf8'),
           });
+        }
+        if (!(await isWholePdf(path))) {
+          throw new Error('Not a whole PDF');
         }
       } catch (error) {
         await remove(path);
