@@ -1,7 +1,9 @@
+import { fromRoot } from '../dev/stack/root.js';
+
 // These run as real ES modules, just as the functions do when deployed.
 const project = (name, options) => ({
   displayName: name,
-  rootDir: '..',
+  rootDir: fromRoot(),
   roots: [`test/${name}`],
   transform: {},
   ...options,
