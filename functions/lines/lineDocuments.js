@@ -14,6 +14,7 @@ export const lineRecordType = {
   path: ({ feedId, id }) => linePath(feedId, id),
   toDocument: ({ data }, before) => ({
     pending: {},
+    lastPurchaseId: null,
     ...NO_ROAMING_END,
     ...before,
     ...data,

@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { cents, id } from '../carrier/contract/fields.js';
+import { cents, id, recordId } from '../carrier/contract/fields.js';
 import { companyPath } from '../company/paths.js';
 import {
   notActiveFault,
   ORDER_PATIENCE_MS,
   refuseIf,
 } from '../domain/index.js';
+import { updateLine } from '../lines/lineDocuments.js';
 import { lineOrderKind } from '../lines/lineOrderKind.js';
 
 export const offerPath = offerId => `packageOffers/${offerId}`;
@@ -36,10 +37,19 @@ export const purchase = lineOrderKind({
   slotTakenCode: 'purchasePending',
   roles: ['employee'],
   deadlineMs: ORDER_PATIENCE_MS,
-  input: z.object({ offerId: id, shownPriceCents: cents }),
+  input: z.object({
+    offerId: id,
+    shownPriceCents: cents,
+    lastPurchaseId: recordId.nullable(),
+  }),
 
-  async open(docs, { line, order, input: { offerId, shownPriceCents } }) {
+  async open(
+    docs,
+    { line, order, input: { offerId, shownPriceCents, lastPurchaseId } },
+  ) {
     refuseIf(notActiveFault(line));
+    // The slot alone would let a rival request through as soon as a quick carrier had freed it.
+    refuseIf(line.lastPurchaseId !== lastPurchaseId && 'purchaseJustMade');
     const offer = await docs.get(offerPath(offerId));
     refuseIf(!offer && 'offerUnavailable');
     refuseIf(offer.priceCents !== shownPriceCents && 'priceChanged');
@@ -59,6 +69,9 @@ export const purchase = lineOrderKind({
       deadlineAt: order.deadlineAt,
       expiresAt: null,
     });
+    await updateLine(docs, order.companyId, line.id, () => ({
+      lastPurchaseId: order.id,
+    }));
     return { offerId, name, priceCents };
   },
 

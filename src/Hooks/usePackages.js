@@ -52,6 +52,7 @@ export function usePurchase(line, latest) {
       order.place('purchase', {
         offerId: offer.id,
         shownPriceCents: offer.priceCents,
+        lastPurchaseId: line.lastPurchaseId,
       }),
   };
 }
