@@ -71,6 +71,6 @@ export const requestAllFeeds = onSchedule(
   () => backend.requestAllFeeds(),
 );
 export const sweepOrders = onSchedule(
-  { schedule: 'every 1 minutes', timeoutSeconds: 300 },
+  { schedule: 'every 1 minutes', memory: '1GiB', timeoutSeconds: 300 },
   () => backend.sweepForAMinute(),
 );

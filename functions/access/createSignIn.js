@@ -8,6 +8,7 @@ import {
 } from '../domain/index.js';
 import { transact } from '../firestore/transact.js';
 import { parseInput } from './createGuard.js';
+import { ignoring } from './ignoring.js';
 import { membershipsPath, refreshAccess } from './people.js';
 
 const credentials = z.object({
@@ -67,11 +68,7 @@ export function createSignIn({ db, auth, carrier, throttle, records, mirror }) {
   }
 
   const ensureAuthUser = uid =>
-    auth.createUser({ uid }).catch(error => {
-      if (error.code !== 'auth/uid-already-exists') {
-        throw error;
-      }
-    });
+    auth.createUser({ uid }).catch(ignoring('auth/uid-already-exists'));
 
   return async ({ data, address }) => {
     const { identifier: typed, password } = parseInput(credentials, data);

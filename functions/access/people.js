@@ -1,6 +1,7 @@
 import { membershipIdOf } from '../domain/index.js';
 import { transact } from '../firestore/transact.js';
 import { claimsOf } from './claims.js';
+import { ignoring } from './ignoring.js';
 
 export const userPath = userId => `users/${userId}`;
 export const membershipsPath = userId => `${userPath(userId)}/memberships`;
@@ -62,7 +63,9 @@ export const refreshAccess = (
         msisdn,
       }),
     );
-    await auth.setCustomUserClaims(userId, claimsOf(memberships));
+    await auth
+      .setCustomUserClaims(userId, claimsOf(memberships))
+      .catch(ignoring('auth/user-not-found'));
     // Offers belong to no company, so the rules need a membership to check for each role.
     const companyByRole = Object.fromEntries(
       memberships.map(each => [each.role, each.companyId]),

@@ -1,5 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
 import { MAX_REQUEST_BYTES, Refusal } from '../domain/index.js';
+import { ignoring } from './ignoring.js';
 
 const STATUS_BY_CODE = {
   sessionExpired: 'unauthenticated',
@@ -56,15 +57,11 @@ export const bearerToken = (auth, request) =>
     .verifyIdToken(
       request.headers.authorization?.replace(/^Bearer /i, '') ?? '',
     )
-    .catch(error => {
-      if (
-        ![
-          'auth/argument-error',
-          'auth/id-token-expired',
-          'auth/id-token-revoked',
-          'auth/user-not-found',
-        ].includes(error.code)
-      ) {
-        throw error;
-      }
-    });
+    .catch(
+      ignoring(
+        'auth/argument-error',
+        'auth/id-token-expired',
+        'auth/id-token-revoked',
+        'auth/user-not-found',
+      ),
+    );

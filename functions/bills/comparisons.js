@@ -27,6 +27,9 @@ export const refreshComparisons = (db, companyId, month) =>
       const rows = await Promise.all(
         [previous, bill].map(each => readChargeRows(db, companyId, each)),
       );
+      if (rows.includes(null)) {
+        continue;
+      }
       docs.set(pathOf(bill.id), {
         ...compareBills(...rows),
         referenceMonth: month,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { bearerToken } from '../access/transport.js';
-import { recordId } from '../carrier/contract/fields.js';
+import { id } from '../carrier/contract/fields.js';
 import { companyPath } from '../company/paths.js';
 import { LANGUAGES, Refusal } from '../domain/index.js';
 import { readDocument } from '../firestore/documents.js';
@@ -11,7 +11,7 @@ export function createBillPdf({ db, auth, clock, guard }) {
     roles: ['manager'],
     rate: 'pdf',
     input: z.object({
-      billId: recordId,
+      billId: id,
       form: z.enum(['simple', 'detailed']),
       language: z.enum(LANGUAGES),
     }),

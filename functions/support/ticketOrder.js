@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { billPath } from '../bills/charges.js';
-import { day, id, recordId } from '../carrier/contract/fields.js';
+import { day, id } from '../carrier/contract/fields.js';
 import {
   cleanText,
   refuseIf,
@@ -20,10 +20,7 @@ export const ticketOrder = {
     category: z.string(),
     description: z.string(),
     preferredDate: day.nullable().default(null),
-    charge: z
-      .object({ billId: recordId, chargeId: id })
-      .nullable()
-      .default(null),
+    charge: z.object({ billId: id, chargeId: id }).nullable().default(null),
   }),
 
   async open(docs, order, { charge, ...form }, caller) {

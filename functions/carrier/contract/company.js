@@ -46,9 +46,11 @@ export const signedInPerson = person
       .array(
         z
           .looseObject({ role: z.enum(['manager', 'employee']), companyId: id })
-          .describe('With the fields of the record that the role names.'),
+          .describe('With the fields of the record that the role names.')
+          .catch(null),
       )
-      .max(1000),
+      .max(1000)
+      .overwrite(memberships => memberships.filter(Boolean)),
   })
   .describe('The same whether they signed in by CNPJ or by phone.');
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { benefitOffer } from './benefits.js';
 import { bill } from './bills.js';
 import { appConfig, company, employee, manager, person } from './company.js';
-import { recordId, version } from './fields.js';
+import { id, recordId, version } from './fields.js';
 import { line, simSwap } from './lines.js';
 import { packageOffer, purchase } from './packages.js';
 import { ticket, visit } from './support.js';
@@ -11,13 +11,21 @@ import { usage } from './usage.js';
 /** The feed of what belongs to no company. Every other feed has a company's id. */
 export const CATALOG_FEED = 'catalog';
 
+const TYPES_WITH_JOINED_IDS = [
+  'usage',
+  'simSwap',
+  'purchase',
+  'ticket',
+  'visit',
+];
+
 const recordOf = types =>
   z.discriminatedUnion(
     'type',
     Object.entries(types).map(([type, data]) =>
       z.object({
         type: z.literal(type),
-        id: recordId,
+        id: TYPES_WITH_JOINED_IDS.includes(type) ? recordId : id,
         version: version.describe(
           'Rises with every change to this record, its deletion included.',
         ),
