@@ -22,11 +22,12 @@ export const linesApi = ({ db, client }) => ({
         orderBy('createdAt', 'desc'),
         limit(1),
       ),
-    overdueRoaming: (membership, today) =>
+    overdueRoaming: (membership, today, count) =>
       watchCollection(
         db,
         inCompany(membership, 'lines'),
         where('roamingUntil', '<', today),
+        limit(count),
       ),
   },
 

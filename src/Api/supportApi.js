@@ -44,8 +44,14 @@ export function supportApi({ db }) {
         watchDocument(db, inCompany(membership, 'tickets', ticketId)),
       visitsOfTicket: (membership, ticketId) =>
         visibleTo(membership, 'visits', where('ticketId', '==', ticketId)),
-      scheduledVisits: membership =>
-        visibleTo(membership, 'visits', where('status', '==', 'scheduled')),
+      scheduledVisits: (membership, count) =>
+        visibleTo(
+          membership,
+          'visits',
+          where('status', '==', 'scheduled'),
+          orderBy('date'),
+          limit(count),
+        ),
       endedVisits: (membership, count) =>
         visibleTo(
           membership,

@@ -2,8 +2,8 @@ import { useCopyText } from '../Hooks/useCopyText';
 import { Button } from './Button';
 import { Note } from './Note';
 
-export function CopyButton({ text, confirmation, ...button }) {
-  const copy = useCopyText(text, confirmation);
+export function CopyButton({ text, confirmationKey, ...button }) {
+  const copy = useCopyText(text, confirmationKey);
   return (
     <>
       <Button icon="content-copy" needsNetwork onPress={copy.run} {...button} />

@@ -3,7 +3,9 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useLatestToast } from '../Hooks/usePhone';
+import { useWords } from '../Hooks/useWords';
 import { colors, radius, shadow, spacing } from '../theme';
+import { say } from '../Utils/sentences';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -12,21 +14,27 @@ const SHOWN_MS = { success: 4000, danger: 8000 };
 // Clears the tab bar, or a form's button.
 const BOTTOM_OFFSET = 88;
 
-const toastIn =
-  (icon, style) =>
-  ({ text1, isVisible }) =>
-    isVisible && (
-      <Row role="alert" testID="toast" style={[styles.toast, styles[style]]}>
-        <Icon name={icon} color="inverse" />
-        <Text color="inverse" fill>
-          {text1}
-        </Text>
-      </Row>
-    );
+const ICONS = { success: 'check-circle', danger: 'alert-circle' };
 
+function ToastCard({ tone, phrases }) {
+  const text = say(useWords().t, phrases);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+
+  return (
+    <Row role="alert" testID="toast" style={[styles.toast, styles[tone]]}>
+      <Icon name={ICONS[tone]} color="inverse" />
+      <Text color="inverse" fill>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+// "success" is the library's default type, and the only one used.
 const CONFIG = {
-  success: toastIn('check-circle', 'success'),
-  danger: toastIn('alert-circle', 'danger'),
+  success: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
 };
 
 export function Toasts() {
@@ -35,12 +43,7 @@ export function Toasts() {
 
   useEffect(() => {
     if (toast) {
-      Toast.show({
-        type: toast.tone,
-        text1: toast.text,
-        visibilityTime: SHOWN_MS[toast.tone],
-      });
-      AccessibilityInfo.announceForAccessibility(toast.text);
+      Toast.show({ props: toast, visibilityTime: SHOWN_MS[toast.tone] });
     } else {
       Toast.hide();
     }

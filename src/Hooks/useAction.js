@@ -1,16 +1,17 @@
 import { useRef, useState } from 'react';
-import { useIsOnline } from './usePhone';
+import { useIsOnline, useToast } from './usePhone';
 import { useWords } from './useWords';
 
 /**
  * Every action: refused offline, safe against a double tap, its error a sentence.
- * `run` resolves with whether it succeeded.
+ * `run` resolves with whether it succeeded, and toasts `confirmationKey` if it did.
  */
-export function useAction(perform) {
+export function useAction(perform, confirmationKey) {
+  const toast = useToast();
   const isOnline = useIsOnline();
   const { explain } = useWords();
   const isRunning = useRef(false);
-  const [{ busy, error }, setState] = useState({ busy: false });
+  const [{ busy, isDone, error }, setState] = useState({ busy: false });
 
   async function run(...args) {
     if (isRunning.current) {
@@ -24,7 +25,10 @@ export function useAction(perform) {
     setState({ busy: true });
     try {
       await perform(...args);
-      setState({ busy: false });
+      setState({ busy: false, isDone: true });
+      if (confirmationKey) {
+        toast(confirmationKey);
+      }
       return true;
     } catch (caught) {
       setState({ busy: false, error: caught });
@@ -37,6 +41,7 @@ export function useAction(perform) {
   return {
     run,
     busy,
+    isDone,
     error: error ? explain(error.code ?? 'unexpected', error.values) : null,
   };
 }

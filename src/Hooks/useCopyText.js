@@ -1,12 +1,7 @@
 import { useAction } from './useAction';
-import { useToast } from './usePhone';
 import { useServices } from './useServices';
 
-export function useCopyText(text, confirmation) {
+export function useCopyText(text, confirmationKey) {
   const { device } = useServices();
-  const toast = useToast();
-  return useAction(async () => {
-    await device.clipboard.copy(text);
-    toast(confirmation);
-  });
+  return useAction(() => device.clipboard.copy(text), confirmationKey);
 }

@@ -58,7 +58,10 @@ export function useLineOrder(line, slot) {
 export function useRenameLine(lineId) {
   const { api } = useServices();
   const membership = useMembership();
-  return useAction(label => api.renameLine(membership, { lineId, label }));
+  return useAction(
+    label => api.renameLine(membership, { lineId, label }),
+    'lines.renamed',
+  );
 }
 
 export function useSetRoamingEnd(lineId) {

@@ -18,11 +18,11 @@ export function usePagedRead(name, ...args) {
     ...args,
     count / 2,
   );
-  const hasMore = longer.data?.length === count;
+  const isFull = longer.data?.length === count;
 
   return {
     ...(shorter.data ? shorter : longer),
-    hasMore,
-    loadMore: () => hasMore && setCounts({ [listId]: count * 2 }),
+    hasMore: isFull || Boolean(shorter.data),
+    loadMore: () => isFull && setCounts({ [listId]: count * 2 }),
   };
 }

@@ -1,7 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { toasted } from '../Redux/slices/phoneSlice';
 import { useServices } from './useServices';
-import { useWords } from './useWords';
 
 export const useIsOnline = () => useSelector(state => state.phone.isOnline);
 
@@ -20,19 +19,20 @@ export const useLatestToast = () => useSelector(state => state.phone.toast);
 
 export function useToast() {
   const dispatch = useDispatch();
-  return (text, tone = 'success') => dispatch(toasted({ text, tone }));
+  return (key, tone = 'success') =>
+    dispatch(toasted({ phrases: [[key]], tone }));
 }
 
 /** Opens a page or the dialler. */
 export function useOpenOutside() {
   const { device } = useServices();
-  const { t } = useWords();
+
   const toast = useToast();
   return async url => {
     try {
       await device.links.open(url);
     } catch {
-      toast(t('errors.linkFailed'), 'danger');
+      toast('errors.linkFailed', 'danger');
     }
   };
 }

@@ -6,7 +6,9 @@ import { useServices } from './useServices';
 export function useSendFeedback() {
   const { api } = useServices();
   const membership = useMembership();
-  return useAction(({ rating, comment }) =>
-    api.sendFeedback(membership, { rating, comment: cleanText(comment) }),
+  return useAction(
+    ({ rating, comment }) =>
+      api.sendFeedback(membership, { rating, comment: cleanText(comment) }),
+    'feedback.thanks',
   );
 }

@@ -31,10 +31,12 @@ export function useTickets(filter, query) {
 
 export function useVisits() {
   const now = useNow();
+  const scheduled = usePagedRead('scheduledVisits');
+  const ended = usePagedRead('endedVisits');
+  // The first read is the one that pages, so ended visits follow once every scheduled one is listed.
   return joinReads(
-    [usePagedRead('endedVisits'), useRead('scheduledVisits')],
-    (ended, scheduled) =>
-      sortVisits(withoutRepeats([...scheduled, ...ended]), now),
+    scheduled.hasMore ? [scheduled] : [ended, scheduled],
+    (...lists) => sortVisits(withoutRepeats(lists.flat()), now),
   );
 }
 

@@ -43,11 +43,12 @@ export function useUsageOverview() {
   const company = useRead('company');
   const start =
     company.data && companyCycleStart(today, company.data.billingCycleDay);
-  return joinReads(
-    [company, useRead(start && 'usageOverview', start)],
-    (_, overview) => ({
-      usage: overview ?? NO_USAGE,
-      cycle: cycleOf(start),
-    }),
-  );
+  const overviewRead = useRead(start && 'usageOverview', start);
+  if (!start) {
+    return company;
+  }
+  return joinReads([company, overviewRead], (_, overview) => ({
+    usage: overview ?? NO_USAGE,
+    cycle: cycleOf(start),
+  }));
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createFormat } from '../Utils/createFormat';
-import { errorSentence } from '../Utils/sentences';
+import { errorPhrase, say } from '../Utils/sentences';
 
 /** Translation and formatting in the user's language. `explain` turns an error code into its sentence. */
 export function useWords() {
@@ -15,7 +15,7 @@ export function useWords() {
       language,
       format: createFormat(language),
       explain: (code, values) =>
-        code ? errorSentence(t, { code, values }) : null,
+        code ? say(t, [errorPhrase({ code, values })]) : null,
     }),
     [t, language],
   );

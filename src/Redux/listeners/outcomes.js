@@ -1,5 +1,5 @@
 import { formatPhone, linkTo } from '@alinha/functions/domain';
-import { changeNameOf, errorSentence } from '../../Utils/sentences';
+import { changeNameOf, errorPhrase, say } from '../../Utils/sentences';
 import { intentEnded, sendingEnded } from '../slices/ordersSlice';
 import { toasted } from '../slices/phoneSlice';
 
@@ -10,7 +10,7 @@ function screenOf({ kind }, { id, params }) {
   return { screen: kind === 'purchase' ? 'Packages' : 'LineDetail', params };
 }
 
-function describe(t, { kind, input }, { status, reason, params }) {
+function describe({ kind, input }, { status, reason, params }) {
   const name = changeNameOf(kind, input);
   const values = {
     number: formatPhone(params.msisdn ?? ''),
@@ -18,10 +18,11 @@ function describe(t, { kind, input }, { status, reason, params }) {
     protocol: params.protocol,
   };
   return status === 'done'
-    ? t(`outcomes.${name}.done`, values)
-    : `${t(`outcomes.${name}.notDone`, values)} ${errorSentence(t, {
-        code: reason ?? 'notConfirmed',
-      })}`;
+    ? [[`outcomes.${name}.done`, values]]
+    : [
+        [`outcomes.${name}.notDone`, values],
+        errorPhrase({ code: reason ?? 'notConfirmed' }),
+      ];
 }
 
 /** Tells the user how each of their orders ended. */
@@ -39,18 +40,18 @@ export function listenForOutcomes(startListening, { device, i18n: { t } }) {
       { payload: { intent, order, error } },
       { dispatch, getState },
     ) {
-      const text = order ? describe(t, intent, order) : errorSentence(t, error);
+      const phrases = order ? describe(intent, order) : [errorPhrase(error)];
       dispatch(
         toasted({
           tone: order?.status === 'done' ? 'success' : 'danger',
-          text,
+          phrases,
         }),
       );
 
       if (order && (intent.isLeftPending || !getState().phone.isForeground)) {
         await device.notices.show({
           title: t(`changes.${changeNameOf(intent.kind, intent.input)}`),
-          body: text,
+          body: say(t, phrases),
           link: linkTo({
             ...screenOf(intent, order),
             companyId: intent.companyId,

@@ -7,31 +7,28 @@ import {
 import { useState } from 'react';
 import { Button } from '../../Components/Button';
 import { Field, Labelled } from '../../Components/Field';
+import { FormExit } from '../../Components/FormExit';
 import { Icon } from '../../Components/Icon';
 import { Row } from '../../Components/Layout';
 import { FormPage } from '../../Components/Page';
 import { Screen } from '../../Components/Screen';
 import { Touchable } from '../../Components/Touchable';
-import { useFinishForm } from '../../Hooks/useFinishForm';
 import { useSendFeedback } from '../../Hooks/useSendFeedback';
 import { useWords } from '../../Hooks/useWords';
 
 export function FeedbackScreen() {
   const { t, explain } = useWords();
   const send = useSendFeedback();
-  const finish = useFinishForm();
+
   const [rating, setRating] = useState(null);
   const [comment, setComment] = useState('');
   const [hasTried, setHasTried] = useState(false);
   const faults = feedbackFaults({ rating, comment });
 
-  async function submit() {
+  function submit() {
     setHasTried(true);
-    if (
-      Object.keys(faults).length === 0 &&
-      (await send.run({ rating, comment }))
-    ) {
-      finish(t('feedback.thanks'));
+    if (Object.keys(faults).length === 0) {
+      send.run({ rating, comment });
     }
   }
 
@@ -78,6 +75,7 @@ export function FeedbackScreen() {
           error={explain(faults.comment)}
           counter={{ length: textLength(comment), max: MAX_COMMENT_LENGTH }}
         />
+        <FormExit hasTyped={comment !== ''} isDone={send.isDone} />
       </FormPage>
     </Screen>
   );

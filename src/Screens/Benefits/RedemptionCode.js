@@ -20,7 +20,7 @@ export function RedemptionCode({ redemption: { code, validUntil }, variant }) {
           variant={variant}
           title={t('benefits.copyCode')}
           text={code}
-          confirmation={t('benefits.codeCopied')}
+          confirmationKey="benefits.codeCopied"
         />
       )}
     </>

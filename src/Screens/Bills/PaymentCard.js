@@ -24,7 +24,7 @@ export function PaymentCard({ bill }) {
         <CopyButton
           title={t('bills.copyBarcode')}
           text={bill.barcode}
-          confirmation={t('bills.barcodeCopied')}
+          confirmationKey="bills.barcodeCopied"
         />
       </Card>
     )

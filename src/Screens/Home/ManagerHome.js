@@ -1,11 +1,8 @@
-import { formatPhone } from '@alinha/functions/domain';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../Components/Card';
 import { IconCircle } from '../../Components/Icon';
 import { Row } from '../../Components/Layout';
-import { Note } from '../../Components/Note';
 import { Page } from '../../Components/Page';
-import { ActionRow } from '../../Components/Rows';
 import { Screen } from '../../Components/Screen';
 import { Heading, Text } from '../../Components/Text';
 import { SCREEN_ICONS } from '../../Constants/tabs';
@@ -15,11 +12,12 @@ import { useWords } from '../../Hooks/useWords';
 import { spacing } from '../../theme';
 import { DueBillCard } from './DueBillCard';
 import { Figures } from './Figures';
+import { OverdueRoaming } from './OverdueRoaming';
 
 const QUICK_ACTIONS = ['UsageOverview', 'Benefits', 'Assistant'];
 
 export function ManagerHome({ header }) {
-  const { t, format } = useWords();
+  const { t } = useWords();
   const open = useOpenScreen();
 
   return (
@@ -27,23 +25,7 @@ export function ManagerHome({ header }) {
       {({ unpaidBills, lineCounts, openTickets, overdueRoaming }) => (
         <Page>
           <DueBillCard bills={unpaidBills} />
-          {overdueRoaming.length > 0 && (
-            <Card gap="sm">
-              <Note tone="warning" text={t('roaming.stillOn')} />
-              {overdueRoaming.map(line => (
-                <ActionRow
-                  key={line.id}
-                  icon="airplane-alert"
-                  tone="warning"
-                  label={formatPhone(line.msisdn)}
-                  detail={t('roaming.lastDayWas', {
-                    day: format.day(line.roamingUntil),
-                  })}
-                  onPress={() => open('LineDetail', { lineId: line.id })}
-                />
-              ))}
-            </Card>
-          )}
+          <OverdueRoaming read={overdueRoaming} />
           <Figures lineCounts={lineCounts} openTickets={openTickets} />
           <Heading>{t('home.quickActions')}</Heading>
           <Row wrap style={styles.actions}>

@@ -7,25 +7,21 @@ import {
 import { useState } from 'react';
 import { Button } from '../../Components/Button';
 import { Field } from '../../Components/Field';
+import { FormExit } from '../../Components/FormExit';
 import { LineIdentity } from '../../Components/LineIdentity';
 import { FormPage } from '../../Components/Page';
 import { Screen } from '../../Components/Screen';
-import { useFinishForm } from '../../Hooks/useFinishForm';
 import { useLine, useRenameLine } from '../../Hooks/useLines';
 import { useWords } from '../../Hooks/useWords';
 
 function RenameForm({ line }) {
   const { t, explain } = useWords();
   const rename = useRenameLine(line.id);
-  const finish = useFinishForm();
+
   const [label, setLabel] = useState(line.holderLabel);
   const fault = labelFault(label);
 
-  async function submit() {
-    if (!fault && (await rename.run(label))) {
-      finish(t('lines.renamed'));
-    }
-  }
+  const submit = () => !fault && rename.run(label);
 
   return (
     <FormPage
@@ -53,6 +49,10 @@ function RenameForm({ line }) {
         autoCapitalize="words"
         enterKeyHint="done"
         onSubmitEditing={submit}
+      />
+      <FormExit
+        hasTyped={cleanLabel(label) !== line.holderLabel}
+        isDone={rename.isDone}
       />
     </FormPage>
   );

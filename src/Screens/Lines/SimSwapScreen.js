@@ -4,9 +4,10 @@ import {
   swapReasonFault,
   textLength,
 } from '@alinha/functions/domain';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Button } from '../../Components/Button';
 import { Field } from '../../Components/Field';
+import { FormExit } from '../../Components/FormExit';
 import { LineIdentity } from '../../Components/LineIdentity';
 import { Note } from '../../Components/Note';
 import { FormPage } from '../../Components/Page';
@@ -14,7 +15,7 @@ import { Screen } from '../../Components/Screen';
 import { useLine, useLineOrder } from '../../Hooks/useLines';
 import { useWords } from '../../Hooks/useWords';
 
-function SimSwapForm({ line, onStored }) {
+function SimSwapForm({ line }) {
   const { t, explain } = useWords();
   const { place, intent, order, error } = useLineOrder(line, 'sim');
   const [iccid, setIccid] = useState('');
@@ -24,13 +25,6 @@ function SimSwapForm({ line, onStored }) {
     iccid: newIccidFault(iccid, line),
     reason: swapReasonFault(reason),
   };
-  const isStored = Boolean(order);
-
-  useEffect(() => {
-    if (isStored) {
-      onStored();
-    }
-  }, [isStored, onStored]);
 
   function submit() {
     setHasTried(true);
@@ -69,15 +63,19 @@ function SimSwapForm({ line, onStored }) {
         counter={{ length: textLength(reason), max: MAX_SWAP_REASON_LENGTH }}
       />
       <Note text={t('simSwap.effect')} />
+      <FormExit
+        hasTyped={iccid + reason !== '' && !intent}
+        isDone={Boolean(order)}
+      />
     </FormPage>
   );
 }
 
-export function SimSwapScreen({ route, navigation }) {
+export function SimSwapScreen({ route }) {
   const { t } = useWords();
   return (
     <Screen title={t('screens.SimSwap')} read={useLine(route.params.lineId)}>
-      {line => <SimSwapForm line={line} onStored={navigation.goBack} />}
+      {line => <SimSwapForm line={line} />}
     </Screen>
   );
 }

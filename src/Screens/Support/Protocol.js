@@ -11,7 +11,7 @@ export function Protocol({ protocol }) {
         variant="secondary"
         title={t('support.copyProtocol')}
         text={protocol}
-        confirmation={t('support.protocolCopied')}
+        confirmationKey="support.protocolCopied"
       />
     </>
   );

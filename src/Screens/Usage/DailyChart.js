@@ -32,7 +32,7 @@ function Plot({ series, peak, kind, width }) {
         data={series.map(({ value }) => ({ value }))}
         height={HEIGHT}
         width={plotWidth}
-        spacing={isOneDay ? 1 : (plotWidth - 2 * EDGE) / (series.length - 1)}
+        spacing={isOneDay ? EDGE : (plotWidth - 2 * EDGE) / (series.length - 1)}
         initialSpacing={isOneDay ? plotWidth / 2 : EDGE}
         endSpacing={0}
         maxValue={step * AXIS_STEPS}

@@ -23,7 +23,9 @@ export function axisStep(peak, kind) {
       : [1, 1e3, 1e6];
   return units
     .flatMap(unit =>
-      [1, 2, 5, 10, 20, 50, 100, 200, 250].map(step => step * unit),
+      [1, 2, 3, 5, 10, 15, 20, 30, 50, 100, 150, 200, 250].map(
+        step => step * unit,
+      ),
     )
     .find(step => step * AXIS_STEPS >= peak);
 }
