@@ -20,9 +20,7 @@ function printWelcome({ logins, password }, url) {
   logins.forEach(({ identifier, who }) =>
     console.log(`  ${identifier.padEnd(20)}${who}`),
   );
-  console.log(
-    `\nAlinha is at ${url}\nIts first load builds the app, which takes a minute or two. Ctrl-C stops everything.\n`,
-  );
+  console.log(`\nAlinha is at ${url}\nCtrl-C stops everything.\n`);
 }
 
 let stack;
@@ -36,10 +34,12 @@ try {
   });
   const samples = addSamples(stack.standIns.world);
   const stopTicker = startTicker(stack);
-  printWelcome(
-    samples,
-    await startPreview({ settings: stack.appSettings, samples }),
-  );
+  console.log('Building the app, which takes a minute or two the first time…');
+  const preview = startPreview({ settings: stack.appSettings, samples });
+  await Promise.race([
+    interrupted,
+    preview.then(url => printWelcome(samples, url)),
+  ]);
   await interrupted;
   stopTicker();
 } catch (error) {

@@ -9,5 +9,11 @@ export async function startPreview(preview) {
     enhanceMiddleware: bundler => createPages(preview).use(bundler),
   };
   await Metro.runServer(browserMetroConfig({ server }), { host });
-  return `http://${host}:${ports.preview}`;
+  const url = `http://${host}:${ports.preview}`;
+  // Built now, so that the page works as soon as its address is printed.
+  await fetch(
+    `${url}/dev/browser/index.bundle?platform=web&dev=true&lazy=false`,
+    { method: 'HEAD' },
+  );
+  return url;
 }

@@ -8,8 +8,6 @@ import { addTickets } from './tickets.js';
 
 export const SAMPLE_PASSWORD = 'alinha123';
 
-const DAYS_INTO_CYCLE = 19;
-
 const FIXED_SERVICES = [
   {
     id: 'fibra-matriz',
@@ -39,10 +37,11 @@ export function addCompany(
     name = 'Horizonte Logística',
     managerName = 'Marina Duarte',
     cnpj: givenCnpj,
-    lineCount = 8,
+    lineCount = 6,
     billCount = 0,
     ticketCount = 0,
-    usageDays = DAYS_INTO_CYCLE + 1,
+    daysIntoCycle = 19,
+    usageDays = daysIntoCycle + 1,
     extrasPerLine,
     hasFixedServices = false,
   },
@@ -52,7 +51,7 @@ export function addCompany(
     givenCnpj ?? cnpjFrom(`${random.between(10, 99)}${random.digits(6)}0001`);
   const billingCycleDay = Math.min(
     28,
-    Number(addDays(saoPauloDay(world.clock.now()), -DAYS_INTO_CYCLE).slice(8)),
+    Number(addDays(saoPauloDay(world.clock.now()), -daysIntoCycle).slice(8)),
   );
   const fixedServices = hasFixedServices ? FIXED_SERVICES : [];
 

@@ -3,7 +3,6 @@ import {
   companyCycleStart,
   isoTime,
   MB_PER_GB,
-  MINUTE_MS,
   saoPauloDay,
   sumUsage,
   usageIdOf,
@@ -61,7 +60,7 @@ function addUsageHistory(
   world,
   { companyId, lineId, plan, usedShare, billingCycleDay, usageDays, random },
 ) {
-  const measuredAt = world.clock.now() - 25 * MINUTE_MS;
+  const measuredAt = world.clock.now();
   const appetite = 0.2 + random.next() * 0.7;
   const cycles = new Map();
   for (let ago = usageDays - 1; ago >= 0; ago--) {

@@ -9,12 +9,14 @@ export function createModel() {
     handle(request, response) {
       const {
         status = 200,
-        stalls,
+        stall,
         content = answerFrom(request.body.messages),
       } = next ?? {};
       lastRequest = request.body;
       next = null;
-      if (!stalls) {
+      if (stall) {
+        stall();
+      } else {
         response
           .status(status)
           .json({ choices: [{ message: { role: 'assistant', content } }] });
