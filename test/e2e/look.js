@@ -70,7 +70,9 @@ async function capture(page, name, whole) {
         });
         await settle(page);
       }
+      // A notice is the system's, and keeps the language in which it was posted.
       await page.screenshot({
+        style: '.notice { display: none }',
         path: fromRoot(
           `test-results/screenshots/${name}.${language}.${width}.png`,
         ),
