@@ -35,7 +35,10 @@ export async function writeChargeRows(
   }
 }
 
-/** Null when a correction has replaced this revision meanwhile. */
+/**
+ * An iterable that parses a chunk at a time, so a large bill is never in memory as objects.
+ * Null when a correction has replaced this revision meanwhile.
+ */
 export async function readChargeRows(db, companyId, bill) {
   const { docs } = await chunksIn(db, companyId, bill.id)
     .where('revision', '==', bill.chargesRevision)
@@ -43,9 +46,14 @@ export async function readChargeRows(db, companyId, bill) {
   if (docs.length !== docs[0]?.get('chunkCount')) {
     return null;
   }
-  return docs
-    .sort((a, b) => a.get('index') - b.get('index'))
-    .flatMap(chunk => JSON.parse(chunk.get('rows')));
+  docs.sort((a, b) => a.get('index') - b.get('index'));
+  return {
+    *[Symbol.iterator]() {
+      for (const chunk of docs) {
+        yield* JSON.parse(chunk.get('rows'));
+      }
+    },
+  };
 }
 
 export async function removeReplacedCharges(db, companyId, billId) {

@@ -31,7 +31,7 @@ export const refreshComparisons = (db, companyId, month) =>
         continue;
       }
       docs.set(pathOf(bill.id), {
-        ...compareBills(...rows),
+        ...compareBills(...rows.map(each => [...each])),
         referenceMonth: month,
         previousMonth: previous.referenceMonth,
         chargesRevision: bill.chargesRevision,

@@ -25,10 +25,9 @@ export function createBillPdf({ db, auth, clock, guard }) {
         throw new Refusal('notFound');
       }
       const rows =
-        form === 'detailed'
-          ? await readChargeRows(db, companyId, { ...bill, id: billId })
-          : [];
-      if (!rows) {
+        form === 'detailed' &&
+        (await readChargeRows(db, companyId, { ...bill, id: billId }));
+      if (rows === null) {
         throw new Refusal('billChanged');
       }
       // Loaded here so that the other functions start without pdfkit.

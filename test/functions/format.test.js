@@ -38,7 +38,7 @@ test('a database of format 1 opens whole, and its unfinished work goes on', asyn
   for (const bill of await rowsOf('companies/sample/bills')) {
     expect(
       sumCents(
-        (await readChargeRows(db, 'sample', bill)).filter(
+        [...(await readChargeRows(db, 'sample', bill))].filter(
           row => !row.isHeading,
         ),
       ),

@@ -121,7 +121,8 @@ test('a company past the line limit is refused before anything is stored', async
 });
 
 test('the schedule asks again for the catalog and every company that has signed in', async () => {
-  const { companyId } = await scene.addCompany();
+  const { companyId, manager } = scene.carrier.addCompany({ id: 'a' });
+  await scene.signIn(manager);
   const requestOf = feedId => readDocument(scene.db, `syncRequests/${feedId}`);
   const atSignIn = await requestOf(companyId);
   await scene.backend.requestAllFeeds();

@@ -1,113 +1,45 @@
-import { formatMoney, formatPhone } from '../../domain/index.js';
-import {
-  COLORS,
-  LEFT,
-  PAGE,
-  plain,
-  RIGHT,
-  WIDTH,
-  write,
-  writeEndingAt,
-} from './page.js';
+import { formatMoney } from '../../domain/index.js';
+import { createCellWriter } from './createCellWriter.js';
+import { COLORS, LEFT, RIGHT, WIDTH, write, writeEndingAt } from './page.js';
+import { FONT_SIZE, paginate, TEXT_WIDTH } from './paginate.js';
 
-const FONT_SIZE = 9;
-const TOP = 76;
-const BOTTOM = PAGE.height - 56;
-const ROW_HEIGHT = 15;
-const HEADING_HEIGHT = 21;
 const INSET = 8;
-const TEXT_WIDTH = WIDTH - 110;
-// Even in the font's widest letter, text this short fits one line and need not be measured.
-const ALWAYS_FITS = 40;
 
-const titleOf = ({ line }, words) =>
-  line
-    ? [formatPhone(line.msisdn), plain(line.holderLabel)]
-        .filter(Boolean)
-        .join(' · ')
-    : words.account;
-
-function measured(pdf, text, { isHeading, amountCents }) {
-  pdf.font(isHeading ? 'strong' : 'regular');
-  const wraps =
-    text.length > ALWAYS_FITS && pdf.widthOfString(text) > TEXT_WIDTH;
-  const extra = wraps
-    ? pdf.heightOfString(text, { width: TEXT_WIDTH }) -
-      pdf.currentLineHeight(true)
-    : 0;
-  return {
-    text,
-    isHeading,
-    amountCents,
-    wraps,
-    height: (isHeading ? HEADING_HEIGHT : ROW_HEIGHT) + extra,
-  };
-}
-
-/** Lays the rows out first, so that pages are numbered without being held in memory. */
-export function paginate(pdf, { bill, rows, words }) {
-  const pages = [];
-  let y = BOTTOM;
-  let title;
-  const place = row => {
-    pages.at(-1).push(row);
-    y += row.height;
-  };
-  function add(row) {
-    // A heading keeps its first charge with it.
-    if (y + row.height + (row.isHeading ? ROW_HEIGHT : 0) > BOTTOM) {
-      pages.push([]);
-      y = TOP;
-      if (!row.isHeading) {
-        place(
-          measured(pdf, `${title} (${words.continued})`, { isHeading: true }),
-        );
-      }
-    }
-    place(row);
-  }
-
-  pdf.fontSize(FONT_SIZE);
-  for (const row of rows) {
-    title = row.isHeading ? titleOf(row, words) : title;
-    add(measured(pdf, row.isHeading ? title : plain(row.description), row));
-  }
-  if (rows.length > 0) {
-    add(
-      measured(pdf, words.total, {
-        isHeading: true,
-        amountCents: bill.amountCents,
-      }),
-    );
-  }
-  return pages;
-}
-
-export function drawChargePage(pdf, rows, words) {
+function drawPage(pdf, cells, rows, words) {
   pdf.font('strong').fontSize(12).fillColor(COLORS.primary);
   write(pdf, words.charges, LEFT + INSET, 48);
   writeEndingAt(pdf, words.amount, RIGHT - INSET, 48);
 
-  let y = TOP;
-  pdf.fontSize(FONT_SIZE);
-  for (const { text, isHeading, amountCents, wraps, height } of rows) {
-    if (isHeading) {
-      pdf
-        .rect(LEFT, y + 2, WIDTH, height - 4)
-        .fill(COLORS.tint)
-        .fillColor(COLORS.text);
-    }
+  rows
+    .filter(row => row.isHeading)
+    .forEach(({ y, height }) => pdf.rect(LEFT, y + 2, WIDTH, height - 4));
+  pdf.fill(COLORS.tint).fillColor(COLORS.text).fontSize(FONT_SIZE);
+
+  for (const { text, font, isHeading, amountCents, wraps, y } of rows) {
     const top = isHeading ? y + 4 : y;
-    pdf.font(isHeading ? 'strong' : 'regular');
-    pdf.text(
-      text,
-      LEFT + INSET,
-      top,
-      wraps ? { width: TEXT_WIDTH } : { lineBreak: false },
-    );
-    if (amountCents !== undefined) {
-      writeEndingAt(pdf, formatMoney(amountCents), RIGHT - INSET, top);
+    if (wraps) {
+      pdf.font(font).text(text, LEFT + INSET, top, { width: TEXT_WIDTH });
+    } else {
+      cells.write(font, text, LEFT + INSET, top);
     }
-    y += height;
+    if (amountCents !== undefined) {
+      const amount = formatMoney(amountCents);
+      cells.write(
+        font,
+        amount,
+        RIGHT - INSET - cells.widthOf(font, amount),
+        top,
+      );
+    }
   }
+}
+
+/** For each page of charges, a function that draws it. They must be called in order. */
+export function chargePages(pdf, content) {
+  const cells = createCellWriter(pdf, FONT_SIZE);
+  // Laid out twice, first only to count them, so that no page is held in memory.
+  const pages = paginate(pdf, cells, content);
+  const drawNext = () =>
+    drawPage(pdf.addPage(), cells, pages.next().value, content.words);
+  return Array.from(paginate(pdf, cells, content), () => drawNext);
 }

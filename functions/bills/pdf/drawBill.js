@@ -1,18 +1,13 @@
-import { buffer } from 'node:stream/consumers';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 import PDFDocument from 'pdfkit';
 import { formatCnpj } from '../../domain/index.js';
-import { drawChargePage, paginate } from './chargePages.js';
+import { chargePages } from './chargePages.js';
 import { drawSummary } from './drawSummary.js';
+import { FONTS } from './fonts.js';
 import { COLORS, LEFT, PAGE, RIGHT, write, writeEndingAt } from './page.js';
 import { wordingIn } from './wording.js';
 
-// pdfkit's standard fonts drop whatever is outside Latin-1.
-const fontFile = weight =>
-  fileURLToPath(new URL(`fonts/Poppins-${weight}.ttf`, import.meta.url));
-
-/** The summary page, then the pages of `rows`. */
+/** The summary page, then the pages of `rows` if there are any. */
 export async function drawBill({ bill, company, rows, language, now }) {
   const words = wordingIn(language);
   const month = words.month(bill.referenceMonth);
@@ -23,12 +18,11 @@ export async function drawBill({ bill, company, rows, language, now }) {
     lang: language,
     info: { Title: `${words.title}, ${month}`, Author: 'Alinha' },
   });
-  pdf
-    .registerFont('regular', fontFile('Regular'))
-    .registerFont('strong', fontFile('SemiBold'));
-  const bytes = buffer(pdf);
+  Object.entries(FONTS).forEach(([name, font]) =>
+    pdf.registerFont(name, font.bytes),
+  );
 
-  const pages = paginate(pdf, { bill, rows, words });
+  const pages = rows ? chargePages(pdf, { bill, rows, words }) : [];
   function drawFooter(number) {
     pdf.font('regular').fontSize(8).fillColor(COLORS.muted);
     write(
@@ -47,12 +41,15 @@ export async function drawBill({ bill, company, rows, language, now }) {
 
   drawSummary(pdf, { bill, company, words, now });
   drawFooter(1);
-  for (const [index, page] of pages.entries()) {
-    drawChargePage(pdf.addPage(), page, words);
+  const written = [];
+  for (const [index, drawPage] of pages.entries()) {
+    drawPage();
     drawFooter(index + 2);
-    // Lets finished pages leave memory, and other requests be served.
+    // Reading joins a finished page's many small buffers into one.
+    written.push(pdf.read());
+    // Lets other requests be served meanwhile.
     await nextTurn();
   }
   pdf.end();
-  return bytes;
+  return Buffer.concat([...written, ...(await pdf.toArray())]);
 }
