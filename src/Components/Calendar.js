@@ -37,14 +37,14 @@ export function Calendar({
 
   return (
     <View style={styles.calendar}>
-      <Row>
+      <Row aria-live="polite">
         <IconButton
           icon="chevron-left"
           label={t('calendar.previous')}
           disabled={first.startsWith(month)}
           onPress={() => setMonth(addMonths(month, -1))}
         />
-        <Text variant="label" centered fill aria-live="polite">
+        <Text variant="label" centered fill>
           {capitalize(format.month(month))}
         </Text>
         <IconButton

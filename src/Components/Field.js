@@ -12,12 +12,8 @@ export function Labelled({ label, error, hint, counter, children }) {
       <Text variant="label">{label}</Text>
       {children}
       {Boolean(error || hint || counter) && (
-        <Row style={styles.below}>
-          <Caption
-            fill
-            aria-live="polite"
-            color={error ? 'danger' : 'secondary'}
-          >
+        <Row aria-live="polite" style={styles.below}>
+          <Caption fill color={error ? 'danger' : 'secondary'}>
             {error || hint}
           </Caption>
           {counter && (

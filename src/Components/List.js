@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 
 const idOf = item => item.id;
@@ -18,6 +18,7 @@ export function List(props) {
       ItemSeparatorComponent={Gap}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       tabIndex={0}
       contentContainerStyle={styles.content}
       {...props}

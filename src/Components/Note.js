@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../Hooks/useAnnouncement';
 import { radius, tones } from '../theme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -14,6 +15,7 @@ const ICONS = {
 
 /** Draws nothing without a text. */
 export function Note({ tone = 'primary', icon = ICONS[tone], text }) {
+  useAnnouncement(tone === 'danger' && text);
   if (!text) {
     return null;
   }
@@ -21,7 +23,6 @@ export function Note({ tone = 'primary', icon = ICONS[tone], text }) {
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
       style={[styles.note, { backgroundColor: tint }]}
     >
       <Icon name={icon} size={20} color={color} />

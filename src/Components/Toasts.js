@@ -1,7 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useAnnouncement } from '../Hooks/useAnnouncement';
 import { useLatestToast } from '../Hooks/usePhone';
 import { useWords } from '../Hooks/useWords';
 import { colors, radius, shadow, spacing } from '../theme';
@@ -18,9 +20,7 @@ const ICONS = { success: 'check-circle', danger: 'alert-circle' };
 
 function ToastCard({ tone, phrases }) {
   const text = say(useWords().t, phrases);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
 
   return (
     <Row role="alert" testID="toast" style={[styles.toast, styles[tone]]}>
@@ -40,22 +40,28 @@ const CONFIG = {
 export function Toasts() {
   const toast = useLatestToast();
   const insets = useSafeAreaInsets();
+  // The library's own keyboard avoidance works only on iOS.
+  const bottomOffset = useEffectEvent(
+    () =>
+      BOTTOM_OFFSET +
+      (KeyboardController.isVisible()
+        ? KeyboardController.state().height
+        : insets.bottom),
+  );
 
   useEffect(() => {
     if (toast) {
-      Toast.show({ props: toast, visibilityTime: SHOWN_MS[toast.tone] });
+      Toast.show({
+        props: toast,
+        visibilityTime: SHOWN_MS[toast.tone],
+        bottomOffset: bottomOffset(),
+      });
     } else {
       Toast.hide();
     }
   }, [toast]);
 
-  return (
-    <Toast
-      config={CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-    />
-  );
+  return <Toast config={CONFIG} position="bottom" avoidKeyboard={false} />;
 }
 
 const styles = StyleSheet.create({

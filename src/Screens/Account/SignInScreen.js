@@ -1,5 +1,5 @@
 import { MAX_PASSWORD_LENGTH, parseSignInId } from '@alinha/functions/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Button, IconButton } from '../../Components/Button';
 import { Field } from '../../Components/Field';
 import { Note } from '../../Components/Note';
@@ -12,9 +12,9 @@ import { Doorway } from './Doorway';
 function Unlock() {
   const { t } = useWords();
   const { unlock } = useBiometrics();
-  const atLaunch = useRef(unlock);
+  const askAtLaunch = useEffectEvent(unlock);
   useEffect(() => {
-    atLaunch.current();
+    askAtLaunch();
   }, []);
   return (
     <Button
