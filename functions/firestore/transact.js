@@ -1,9 +1,18 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { DOCUMENT_FORMAT } from '../domain/index.js';
 import { rowsOf, unlessDeleted } from './documents.js';
 
 export const STALE_NOTES = 'staleNotes';
 
 const MAX_ATTEMPTS = 10;
+
+/** A read that lost its lock is sent again into a closed transaction, and the SDK would not start over. */
+function retryIfClosed(error) {
+  const isClosed =
+    error.code === GrpcStatus.INVALID_ARGUMENT &&
+    /transaction is invalid or closed/i.test(error.message);
+  throw isClosed ? Object.assign(error, { code: GrpcStatus.ABORTED }) : error;
+}
 
 /**
  * Runs `work(docs)` in a transaction. Writes are held until the end and reads by
@@ -21,9 +30,9 @@ export function transact(db, work) {
         async load(paths) {
           const missing = [...new Set(paths)].filter(path => !known.has(path));
           if (missing.length > 0) {
-            const snapshots = await transaction.getAll(
-              ...missing.map(path => db.doc(path)),
-            );
+            const snapshots = await transaction
+              .getAll(...missing.map(path => db.doc(path)))
+              .catch(retryIfClosed);
             snapshots.forEach((snapshot, index) =>
               known.set(missing[index], snapshot.data() ?? null),
             );
@@ -31,7 +40,8 @@ export function transact(db, work) {
           return paths.map(path => known.get(path));
         },
         get: async path => unlessDeleted((await docs.load([path]))[0]),
-        query: async query => rowsOf(await transaction.get(query)),
+        query: async query =>
+          rowsOf(await transaction.get(query).catch(retryIfClosed)),
 
         set(path, data) {
           known.set(path, data);
