@@ -19,10 +19,10 @@ export const indexLines = lines =>
       const foldedLabel = foldText(line.holderLabel);
       const national = line.msisdn.replace(/^\+(55)?/, '');
       return {
-        ...line,
         foldedLabel,
         national,
         sortKey: `${foldedLabel || '\uffff'} ${national}`,
+        ...line,
       };
     })
     .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1));
@@ -41,23 +41,18 @@ function numberMatcher(typed) {
     starts.some(start => national.startsWith(start));
 }
 
+function narrow(lines, term) {
+  const matchesNumber = NUMBER_LIKE.test(term) ? numberMatcher(term) : null;
+  return lines.filter(
+    line => line.foldedLabel.includes(term) || matchesNumber?.(line),
+  );
+}
+
+/** A number is one term, spaces and all; otherwise every word must match. */
 export function searchLines(indexedLines, query) {
   const text = foldText(query);
-  const matchesNumber = NUMBER_LIKE.test(text)
-    ? numberMatcher(text)
-    : () => false;
-  const words = text
-    .split(/\s+/)
-    .map(word => ({ word, digits: NUMBER_LIKE.test(word) && digitsOf(word) }));
-  const mixesNameAndNumber = !NUMBER_LIKE.test(text);
-
-  return indexedLines.filter(
-    line =>
-      matchesNumber(line) ||
-      words.every(
-        ({ word, digits }) =>
-          line.foldedLabel.includes(word) ||
-          (mixesNameAndNumber && digits && line.msisdn.includes(digits)),
-      ),
+  return (NUMBER_LIKE.test(text) ? [text] : text.match(/\S+/g) ?? []).reduce(
+    narrow,
+    indexedLines,
   );
 }

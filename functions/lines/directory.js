@@ -32,17 +32,20 @@ function writeShards(docs, companyId, { shards, shardCount, lines }) {
   }
 }
 
-async function patchRows(docs, companyId, lineIds) {
+async function patchRows(db, docs, companyId, lineIds) {
   const { lines: counts, directoryShards } = await readSummary(docs, companyId);
   const shards = [...new Set(lineIds.map(id => shardOf(id, directoryShards)))];
   const before = await readShards(docs, companyId, shards);
-  const current = await docs.load(lineIds.map(id => linePath(companyId, id)));
+  // Locking the summary puts refreshes in order, so the lines need no lock that would hold up their orders.
+  const current = await db.getAll(
+    ...lineIds.map(id => db.doc(linePath(companyId, id))),
+  );
 
   const changed = new Set(lineIds);
   const after = [
     ...before.filter(line => !changed.has(line.id)),
-    ...current.flatMap((line, index) =>
-      unlessDeleted(line) ? { ...line, id: lineIds[index] } : [],
+    ...current.flatMap(line =>
+      unlessDeleted(line.data()) ? { ...line.data(), id: line.id } : [],
     ),
   ];
   writeShards(docs, companyId, {
@@ -74,6 +77,6 @@ async function patchRows(docs, companyId, lineIds) {
 /** Brings the directory and Home's counts in step with the lines that changed. */
 export async function refreshDirectory(db, companyId, lineIds) {
   for (const batch of chunksOf(lineIds, LINES_PER_TRANSACTION)) {
-    await transact(db, docs => patchRows(docs, companyId, batch));
+    await transact(db, docs => patchRows(db, docs, companyId, batch));
   }
 }

@@ -1,10 +1,6 @@
 import { companyPath } from '../company/paths.js';
-import { addDays, companyCycleStart, cycleOf } from '../domain/index.js';
-import {
-  chunksOf,
-  readDocument,
-  unlessDeleted,
-} from '../firestore/documents.js';
+import { addMonths, companyCycleStart, cycleOf } from '../domain/index.js';
+import { readDocument, unlessDeleted } from '../firestore/documents.js';
 import { transact } from '../firestore/transact.js';
 import { linePath } from '../lines/lineDocuments.js';
 import { mergeTotals, totalsOfUsage } from './totals.js';
@@ -12,8 +8,8 @@ import { mergeTotals, totalsOfUsage } from './totals.js';
 // Totals are kept per shard of lines, so one line's new usage rereads a hundredth of the company.
 export const USAGE_SHARDS = 100;
 
-// The most values that an `in` filter takes.
-const SHARDS_PER_TRANSACTION = 30;
+const ALL_SHARDS = [...Array(USAGE_SHARDS).keys()];
+const MAX_IN_FILTER = 30;
 
 const overviewPath = (companyId, cycleStart) =>
   companyPath(companyId, 'usageOverviews', cycleStart);
@@ -29,35 +25,52 @@ async function withLabels(docs, companyId, top) {
   });
 }
 
-const refreshShards = (db, companyId, cycle, shards) =>
+async function usageByShard(db, companyId, cycle, shards) {
+  const overlapping = db
+    .collection(companyPath(companyId, 'usage'))
+    .where(
+      'cycleStart',
+      '>',
+      addMonths(cycle.start.slice(0, 7), -1) + cycle.start.slice(7),
+    )
+    .where('cycleStart', '<=', cycle.end);
+  const byShard = new Map(shards.map(shard => [shard, []]));
+  for await (const usage of (shards === ALL_SHARDS
+    ? overlapping
+    : overlapping.where('shard', 'in', shards)
+  ).stream()) {
+    byShard.get(usage.get('shard')).push(usage.data());
+  }
+  return byShard;
+}
+
+const refreshCycle = (db, companyId, cycle, changed) =>
   transact(db, async docs => {
+    // Locking the parts puts refreshes in order; usage that changes meanwhile leaves a new note.
     const partsPath = companyPath(companyId, 'usageParts', cycle.start);
-    const parts = JSON.parse((await docs.get(partsPath))?.byShard ?? '{}');
-    const usages = await docs.query(
-      db
-        .collection(companyPath(companyId, 'usage'))
-        .where('shard', 'in', shards)
-        .where('cycleStart', '>', addDays(cycle.start, -31))
-        .where('cycleStart', '<=', cycle.end),
-    );
-    for (const shard of shards) {
+    const stored = await docs.get(partsPath);
+    const parts = stored ? JSON.parse(stored.byShard) : {};
+    const shards =
+      stored && changed.length <= MAX_IN_FILTER ? changed : ALL_SHARDS;
+    for (const [shard, usages] of await usageByShard(
+      db,
+      companyId,
+      cycle,
+      shards,
+    )) {
       parts[shard] = mergeTotals(
-        usages
-          .filter(usage => usage.shard === shard)
-          .map(usage => totalsOfUsage(usage, cycle)),
+        usages.map(usage => totalsOfUsage(usage, cycle)),
       );
     }
     docs.set(partsPath, { byShard: JSON.stringify(parts) });
 
-    if (Object.keys(parts).length === USAGE_SHARDS) {
-      const totals = mergeTotals(Object.values(parts));
-      const top = await withLabels(docs, companyId, totals.top);
-      docs.set(overviewPath(companyId, cycle.start), {
-        ...totals,
-        top,
-        cycleStart: cycle.start,
-      });
-    }
+    const totals = mergeTotals(Object.values(parts));
+    const top = await withLabels(docs, companyId, totals.top);
+    docs.set(overviewPath(companyId, cycle.start), {
+      ...totals,
+      top,
+      cycleStart: cycle.start,
+    });
   });
 
 /** Each key is "<a line's cycle start> <shard>". */
@@ -76,11 +89,7 @@ export async function refreshOverviews(db, companyId, keys) {
   }
 
   for (const [start, changed] of shardsByCycle) {
-    const isNew = !(await readDocument(db, overviewPath(companyId, start)));
-    const shards = isNew ? [...Array(USAGE_SHARDS).keys()] : [...changed];
-    for (const batch of chunksOf(shards, SHARDS_PER_TRANSACTION)) {
-      await refreshShards(db, companyId, cycleOf(start), batch);
-    }
+    await refreshCycle(db, companyId, cycleOf(start), [...changed]);
   }
 }
 
