@@ -1,4 +1,3 @@
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
@@ -9,13 +8,14 @@ import { Provider } from 'react-redux';
 import { ErrorBoundary } from './src/Components/ErrorBoundary';
 import { Toasts } from './src/Components/Toasts';
 import { ServicesContext } from './src/Hooks/useServices';
+import { WordsProvider } from './src/Hooks/useWords';
 import { RootNavigator } from './src/Navigations/RootNavigator';
 
 export default function App({ services }) {
   return (
     <ServicesContext value={services}>
       <Provider store={services.store}>
-        <I18nextProvider i18n={services.i18n}>
+        <WordsProvider i18n={services.i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
@@ -26,7 +26,7 @@ export default function App({ services }) {
               </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
-        </I18nextProvider>
+        </WordsProvider>
       </Provider>
     </ServicesContext>
   );

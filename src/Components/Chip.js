@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { STATUS_TONES } from '../Constants/statusTones';
 import { useWords } from '../Hooks/useWords';
 import { radius, spacing, tones } from '../theme';
@@ -6,11 +6,13 @@ import { Text } from './Text';
 
 export function Chip({ tone, text }) {
   return (
-    <View style={[styles.chip, { backgroundColor: tones[tone].tint }]}>
-      <Text variant="tag" color={tones[tone].color}>
-        {text}
-      </Text>
-    </View>
+    <Text
+      variant="tag"
+      color={tones[tone].color}
+      style={[styles.chip, { backgroundColor: tones[tone].tint }]}
+    >
+      {text}
+    </Text>
   );
 }
 
@@ -24,6 +26,7 @@ export function StatusChip({ of, status }) {
 const styles = StyleSheet.create({
   chip: {
     flexShrink: 1,
+    overflow: 'hidden',
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderRadius: radius.chip,

@@ -1,8 +1,27 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { colors, radius, spacing } from '../theme';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const Choice = memo(function Choice({ option, text, isChosen, onChange }) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChosen}
+      onPress={() => onChange(option)}
+    >
+      <Text
+        variant="tag"
+        color={isChosen ? 'inverse' : 'text'}
+        style={[styles.chip, isChosen && styles.chosen]}
+      >
+        {text}
+      </Text>
+    </Touchable>
+  );
+});
 
 /** One choice among `options`. They wrap, or with `scrolls` stay on one row. */
 export function ChoiceChips({
@@ -16,18 +35,13 @@ export function ChoiceChips({
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={!scrolls}>
       {options.map(option => (
-        <Touchable
+        <Choice
           key={option}
-          role="radio"
-          aria-checked={option === value}
-          onPress={() => onChange(option)}
-        >
-          <View style={[styles.chip, option === value && styles.chosen]}>
-            <Text variant="tag" color={option === value ? 'inverse' : 'text'}>
-              {labelOf(option)}
-            </Text>
-          </View>
-        </Touchable>
+          option={option}
+          text={labelOf(option)}
+          isChosen={option === value}
+          onChange={onChange}
+        />
       ))}
     </Row>
   );
@@ -49,6 +63,7 @@ export function ChoiceChips({
 
 const styles = StyleSheet.create({
   chip: {
+    overflow: 'hidden',
     paddingHorizontal: 14,
     paddingVertical: 9,
     borderRadius: radius.pill,

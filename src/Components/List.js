@@ -4,6 +4,8 @@ import { spacing } from '../theme';
 
 const idOf = item => item.id;
 
+export const positionOf = (_, index) => String(index);
+
 // Otherwise a new first row would arrive above the top edge, unseen.
 const FOLLOW_THE_TOP = { disabled: true };
 

@@ -1,8 +1,4 @@
-import {
-  indexLines,
-  searchLines,
-  unpackDirectory,
-} from '@alinha/functions/domain';
+import { indexLines, unpackDirectory } from '@alinha/functions/domain';
 import { useMemo } from 'react';
 import { useAction } from './useAction';
 import { useMembership } from './useMembership';
@@ -17,7 +13,7 @@ const KINDS_BY_SLOT = {
   sim: ['simSwap'],
 };
 
-export function useLineSearch(query) {
+export function useDirectory() {
   const directory = useRead('directory');
   const shards = directory.data;
   const lines = useMemo(
@@ -26,11 +22,7 @@ export function useLineSearch(query) {
       indexLines(shards.flatMap(shard => unpackDirectory(shard.rows))),
     [shards],
   );
-  const found = useMemo(
-    () => lines && searchLines(lines, query),
-    [lines, query],
-  );
-  return { ...directory, data: found };
+  return { ...directory, data: lines };
 }
 
 export const useLine = lineId => useRead(lineId && 'line', lineId);

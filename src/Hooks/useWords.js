@@ -1,15 +1,15 @@
-import { useMemo } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createFormat } from '../Utils/createFormat';
 import { errorPhrase, say } from '../Utils/sentences';
 
-/** Translation and formatting in the user's language. `explain` turns an error code into its sentence. */
-export function useWords() {
-  const {
-    t,
-    i18n: { language },
-  } = useTranslation();
-  return useMemo(
+const WordsContext = createContext(null);
+
+/** Subscribes to the language once, where every list row would otherwise do so as it mounts. */
+export function WordsProvider({ i18n, children }) {
+  const { t } = useTranslation(undefined, { i18n });
+  const { language } = i18n;
+  const words = useMemo(
     () => ({
       t,
       language,
@@ -19,4 +19,8 @@ export function useWords() {
     }),
     [t, language],
   );
+  return <WordsContext value={words}>{children}</WordsContext>;
 }
+
+/** Translation and formatting in the user's language. `explain` turns an error code into its sentence. */
+export const useWords = () => useContext(WordsContext);

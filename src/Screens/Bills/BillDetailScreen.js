@@ -1,6 +1,6 @@
 import { Card } from '../../Components/Card';
 import { Column } from '../../Components/Layout';
-import { List } from '../../Components/List';
+import { List, positionOf } from '../../Components/List';
 import { ReadState } from '../../Components/ReadState';
 import { Screen } from '../../Components/Screen';
 import { Caption, Heading } from '../../Components/Text';
@@ -16,7 +16,6 @@ import { ChargeHeading, ChargeRow } from './ChargeRows';
 import { DownloadButton } from './DownloadButton';
 import { PaymentCard } from './PaymentCard';
 
-const positionOf = (_, index) => String(index);
 const typeOf = row => (row.isHeading ? 'heading' : 'charge');
 
 function Bill({ bill }) {

@@ -1,10 +1,10 @@
-import { formatPhone } from '@alinha/functions/domain';
+import { formatPhone, searchLines } from '@alinha/functions/domain';
 import { useState } from 'react';
 import { LineList } from '../../Components/LineList';
 import { Loaded } from '../../Components/Screen';
 import { SearchBar } from '../../Components/SearchBar';
 import { Sheet } from '../../Components/Sheet';
-import { useLine, useLineSearch } from '../../Hooks/useLines';
+import { useDirectory, useLine } from '../../Hooks/useLines';
 import { useWords } from '../../Hooks/useWords';
 import { PickField } from './PickField';
 
@@ -18,8 +18,14 @@ function LinePicker({ onPick, onClose }) {
         value={query}
         onChangeText={setQuery}
       />
-      <Loaded read={useLineSearch(query)}>
-        {lines => <LineList lines={lines} search={query} onPick={onPick} />}
+      <Loaded read={useDirectory()}>
+        {lines => (
+          <LineList
+            lines={searchLines(lines, query)}
+            search={query}
+            onPick={onPick}
+          />
+        )}
       </Loaded>
     </Sheet>
   );

@@ -5,7 +5,7 @@ import { List } from '../../Components/List';
 import { Loaded, Screen } from '../../Components/Screen';
 import { Text } from '../../Components/Text';
 import { Touchable } from '../../Components/Touchable';
-import { useListChoices } from '../../Hooks/useListChoices';
+import { useListChoice } from '../../Hooks/useListChoice';
 import { useOpenScreen } from '../../Hooks/useOpenScreen';
 import { useVisits } from '../../Hooks/useSupport';
 import { useWords } from '../../Hooks/useWords';
@@ -16,11 +16,7 @@ import { VisitCard } from './VisitCard';
 export function SupportScreen() {
   const { t } = useWords();
   const open = useOpenScreen();
-  const [{ tab, ...choices }, choose] = useListChoices({
-    tab: 'tickets',
-    filter: 'all',
-    query: '',
-  });
+  const [tab, setTab] = useListChoice('tab', 'tickets');
   // Read on either tab, so that both are there offline.
   const visits = useVisits();
 
@@ -32,7 +28,7 @@ export function SupportScreen() {
             key={name}
             role="tab"
             aria-selected={name === tab}
-            onPress={() => choose('tab')(name)}
+            onPress={() => setTab(name)}
             style={[styles.tab, name === tab && styles.current]}
           >
             <Text
@@ -46,7 +42,7 @@ export function SupportScreen() {
         ))}
       </View>
       {tab === 'tickets' ? (
-        <TicketList {...choices} choose={choose} />
+        <TicketList />
       ) : (
         <Loaded read={visits}>
           {data => (

@@ -4,6 +4,7 @@ import { List } from '../../Components/List';
 import { Loaded } from '../../Components/Screen';
 import { SearchBar } from '../../Components/SearchBar';
 import { SCREEN_ICONS } from '../../Constants/tabs';
+import { useListChoice } from '../../Hooks/useListChoice';
 import { useTickets } from '../../Hooks/useSupport';
 import { useWords } from '../../Hooks/useWords';
 import { TicketRow } from './TicketRow';
@@ -12,8 +13,10 @@ const FILTERS = ['all', 'open', 'closed'];
 
 const renderTicket = ({ item }) => <TicketRow ticket={item} />;
 
-export function TicketList({ filter, query, choose }) {
+export function TicketList() {
   const { t } = useWords();
+  const [filter, setFilter] = useListChoice('filter', 'all');
+  const [query, setQuery] = useListChoice('query', '');
   const tickets = useTickets(filter, query);
   const isSearching = query.trim() !== '';
 
@@ -23,7 +26,7 @@ export function TicketList({ filter, query, choose }) {
         label={t('support.protocol')}
         inputMode="numeric"
         value={query}
-        onChangeText={choose('query')}
+        onChangeText={setQuery}
       >
         {!isSearching && (
           <ChoiceChips
@@ -31,7 +34,7 @@ export function TicketList({ filter, query, choose }) {
             options={FILTERS}
             labelOf={name => t(`support.filters.${name}`)}
             value={filter}
-            onChange={choose('filter')}
+            onChange={setFilter}
           />
         )}
       </SearchBar>
