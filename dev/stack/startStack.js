@@ -42,6 +42,7 @@ export async function startStack({ ports, log, onLine, signal }) {
     standIns,
     backend,
     emulatorsPid: emulators.pid,
-    stop: () => Promise.all([admin.close(), standIns.stop(), emulators.stop()]),
+    stop: () =>
+      Promise.allSettled([admin.close(), standIns.stop(), emulators.stop()]),
   };
 }

@@ -16,15 +16,11 @@ export async function startTestStack() {
   const log = new Console(
     createWriteStream(fromRoot('test-results/servers.log')),
   );
-  // Leaving by `exit` is what stops the emulators.
-  ['SIGINT', 'SIGTERM'].forEach(signal =>
-    process.once(signal, () => process.exit(1)),
-  );
-  const stack = await startStack({
-    ports,
-    log,
-    onLine: line => log.info(line),
-  });
+  const starting = startStack({ ports, log, onLine: line => log.info(line) });
+  const quit = () =>
+    starting.then(started => started.stop()).finally(() => process.exit(1));
+  ['SIGINT', 'SIGTERM'].forEach(signal => process.on(signal, quit));
+  const stack = await starting;
 
   const pages = createPages({
     settings: stack.appSettings,
