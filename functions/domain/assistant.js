@@ -1,6 +1,6 @@
 import { textLength } from './text.js';
 
-export const MAX_QUESTION_LENGTH = 500;
+const MAX_QUESTION_LENGTH = 500;
 
 export function questionFault(typed) {
   if (textLength(typed) === 0) {

@@ -6,7 +6,7 @@ import { cleanText, textLength } from './text.js';
 
 export const MAX_LABEL_LENGTH = 40;
 export const MAX_SWAP_REASON_LENGTH = 200;
-export const MAX_ROAMING_DAYS = 365;
+const MAX_ROAMING_DAYS = 365;
 
 export const readOnlyFault = line =>
   line.status === 'cancelled' ? 'lineCancelled' : null;

@@ -2,7 +2,7 @@ import { saoPauloDay } from './days.js';
 import { textLength } from './text.js';
 import { isAllowedVisitDate } from './visitDates.js';
 
-export const MIN_DESCRIPTION_LENGTH = 10;
+const MIN_DESCRIPTION_LENGTH = 10;
 export const MAX_DESCRIPTION_LENGTH = 1000;
 
 export const TICKET_CATEGORIES = {

@@ -1,5 +1,5 @@
 import pMap from 'p-map';
-import { isTakingLong, SLOW_POLL_EVERY_MS } from '../domain/index.js';
+import { isTakingLong, Refusal, SLOW_POLL_EVERY_MS } from '../domain/index.js';
 import { createOrderBook } from './createOrderBook.js';
 
 // Wide enough that calls which hang for the whole timeout hold up no others.
@@ -40,6 +40,18 @@ export function createOrders({
 
   const apply = (order, answer) =>
     FINAL_ANSWERS.includes(answer.status) ? book.settle(order, answer) : order;
+
+  async function deliver(order) {
+    try {
+      return await apply(order, await send(order));
+    } catch (error) {
+      // The app takes a named error to mean that there is no order, which is no longer true.
+      if (error instanceof Refusal) {
+        return order;
+      }
+      throw error;
+    }
+  }
 
   async function poll(order) {
     const isLastPoll = isPastDeadline(order);
@@ -85,7 +97,7 @@ export function createOrders({
         return order;
       }
       const [placed] = await Promise.all([
-        send(order).then(answer => apply(order, answer)),
+        deliver(order),
         derived.tryRefresh(order.companyId),
       ]);
       await derived.tryRefresh(order.companyId);

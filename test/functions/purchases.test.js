@@ -96,6 +96,17 @@ test.each([
   await expectPurchases('active');
 });
 
+test('an answer whose records cannot be stored yet is reported as pending, not as refused', async () => {
+  const bill = scene.carrier.issueBill(company);
+  scene.carrier.failNext({
+    reply: response => response.json({ status: 'done', records: [bill] }),
+  });
+  scene.carrier.failNext({ operation: 'readCharges', fault: 'down' });
+  expect(await buy()).toMatchObject({ status: 'pending' });
+  await scene.sweepAfter(HALF_A_MINUTE);
+  await expectPurchases('active');
+});
+
 test('a crash after the carrier accepted', async () => {
   await expect(
     company.employee
