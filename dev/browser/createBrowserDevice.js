@@ -29,7 +29,9 @@ export const createBrowserDevice = () => ({
 
   foreground: {
     onChange: handler =>
-      phone.watch('background', background => handler(!background)),
+      document.addEventListener('visibilitychange', () =>
+        handler(!document.hidden),
+      ),
   },
 
   biometrics: {

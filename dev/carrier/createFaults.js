@@ -15,8 +15,10 @@ export function createFaults() {
       failNext(fault) {
         queued.push({ operation: 'sendOrder', ...fault });
       },
-      setDown({ down }) {
-        rule = down ? () => ({ fault: 'down' }) : null;
+      /** With `only`, just that operation is down. */
+      setDown({ down, only }) {
+        rule = operation =>
+          down && operation === (only ?? operation) ? { fault: 'down' } : null;
       },
       /** For callers in the same process: a function that decides for every call. */
       failWhen(decide) {

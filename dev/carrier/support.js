@@ -14,7 +14,7 @@ const NOTES = {
 };
 const VISIT_STATUS_WHEN_CLOSED = { resolved: 'done', cancelled: 'cancelled' };
 
-export const businessDayFrom = day =>
+const businessDayFrom = day =>
   isBusinessDay(day) ? day : businessDayFrom(addDays(day, 1));
 
 export const ticket = (world, { id, companyId, requesterId, params }) => [

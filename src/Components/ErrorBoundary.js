@@ -5,6 +5,7 @@ import { useWords } from '../Hooks/useWords';
 import { colors, spacing } from '../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { OfflineBanner } from './OfflineBanner';
 
 function Crash({ onRetry, onLeave }) {
   const { t } = useWords();
@@ -29,6 +30,7 @@ function Crash({ onRetry, onLeave }) {
           onPress={leave}
         />
       </EmptyState>
+      <OfflineBanner />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
+export const spacing = { none: 0, xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 
 export const radius = {
   chip: 6,

@@ -55,7 +55,7 @@ test('until the first import ends, no screen claims to be empty', async ({
   app,
 }) => {
   const company = await addCompany({ billCount: 1 });
-  await control('failNext', { operation: 'readCharges', fault: 'down' });
+  await control('setDown', { down: true, only: 'readCharges' });
   await app.signIn(company.manager, 'alinha://bills');
   await expect(
     app.text("We are bringing in your company's data"),
@@ -63,13 +63,10 @@ test('until the first import ends, no screen claims to be empty', async ({
   await expect(app.text('No bills yet')).toHaveCount(0);
   await app.look('importing');
 
-  await expect(async () => {
-    await control('addUsage', {
-      companyId: company.companyId,
-      lineId: 'line-1',
-    });
-    await expect(app.part('bill')).toBeVisible({ timeout: 3000 });
-  }).toPass();
+  // The emulator does not retry a failed trigger, so a new change has to prompt the next try.
+  await control('clearFaults');
+  await control('addUsage', { companyId: company.companyId, lineId: 'line-1' });
+  await expect(app.part('bill')).toBeVisible();
 });
 
 test('a person with several memberships picks one, which is remembered and can be switched', async ({

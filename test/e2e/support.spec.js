@@ -56,7 +56,10 @@ test('acceptance 10: a scheduled visit appears in the open Visits tab with its d
   await app.signIn(company.manager, 'alinha://support');
   await app.button('New ticket').click();
   await app.radio('Fixed internet').click();
-  await app.radio('Fibra 300 Mega, galpão').click();
+  await app.button('Service: Choose a service').click();
+  await app.look('ticket-pick-service');
+  await app.field('Number or name').fill('GALPAO');
+  await app.part('service').click();
   await app.radio('No connection').click();
   await app
     .field('Description')

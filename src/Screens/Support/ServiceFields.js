@@ -8,6 +8,7 @@ import { FactRow } from '../../Components/Rows';
 import { useMembership } from '../../Hooks/useMembership';
 import { useOpenTicketOf } from '../../Hooks/useSupport';
 import { useWords } from '../../Hooks/useWords';
+import { FixedServiceField } from './FixedServiceField';
 import { LineField } from './LineField';
 import { TicketRow } from './TicketRow';
 
@@ -15,8 +16,6 @@ function ManagerChoices({ fixedServices, form, change, error }) {
   const { t } = useWords();
   const servicesOf = type =>
     fixedServices.filter(service => service.type === type);
-  const services = servicesOf(form.serviceType);
-  const serviceWith = id => services.find(service => service.id === id);
 
   // A questioned charge belongs to the service that it was on.
   const chooseService = serviceRef =>
@@ -58,19 +57,12 @@ function ManagerChoices({ fixedServices, form, change, error }) {
           error={error}
         />
       ) : (
-        <Labelled
-          label={t('support.service')}
+        <FixedServiceField
+          services={servicesOf(form.serviceType)}
+          serviceId={form.serviceRef}
+          onChange={chooseService}
           error={error}
-          hint={serviceWith(form.serviceRef)?.address}
-        >
-          <ChoiceChips
-            label={t('support.service')}
-            options={services.map(service => service.id)}
-            labelOf={id => serviceWith(id).label}
-            value={form.serviceRef}
-            onChange={chooseService}
-          />
-        </Labelled>
+        />
       )}
     </>
   );
