@@ -1,9 +1,11 @@
-import { memo } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { colors, radius, spacing } from '../theme';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const LEAD_IN = 120;
 
 const Choice = memo(function Choice({ option, text, isChosen, onChange }) {
   return (
@@ -22,6 +24,38 @@ const Choice = memo(function Choice({ option, text, isChosen, onChange }) {
     </Touchable>
   );
 });
+
+/** A row that scrolls sideways to show the chip that stands `share` of the way along it. */
+function Strip({ share, children }) {
+  const scroller = useRef(null);
+  const contentWidth = useRef(0);
+  const [isMeasured, setIsMeasured] = useState(false);
+
+  useEffect(() => {
+    scroller.current.scrollTo({
+      x: Math.max(0, share * contentWidth.current - LEAD_IN),
+    });
+  }, [share, isMeasured]);
+
+  function measure(width) {
+    contentWidth.current = width;
+    setIsMeasured(true);
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      onContentSizeChange={measure}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bleed}
+      contentContainerStyle={styles.inset}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 /** One choice among `options`. They wrap, or with `scrolls` stay on one row. */
 export function ChoiceChips({
@@ -45,19 +79,10 @@ export function ChoiceChips({
       ))}
     </Row>
   );
-  if (!scrolls) {
-    return chips;
-  }
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bleed}
-      contentContainerStyle={styles.inset}
-    >
-      {chips}
-    </ScrollView>
+  return scrolls ? (
+    <Strip share={options.indexOf(value) / options.length}>{chips}</Strip>
+  ) : (
+    chips
   );
 }
 

@@ -17,7 +17,7 @@ export function CodeBox({ label, code, variant = 'heading' }) {
 
 const styles = StyleSheet.create({
   box: {
-    padding: 12,
+    paddingVertical: 12,
     borderRadius: radius.control,
     backgroundColor: colors.track,
   },

@@ -1,5 +1,6 @@
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSession } from '../Hooks/useSession';
 import { useWords } from '../Hooks/useWords';
 import { colors, spacing } from '../theme';
@@ -16,22 +17,24 @@ function Crash({ onRetry, onLeave }) {
     onRetry();
   }
   return (
-    <View style={styles.frame}>
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title={t('crash.title')}
-        text={t('crash.text')}
-      >
-        <Button title={t('common.tryAgain')} onPress={onRetry} />
-        <Button
-          variant="secondary"
-          title={t(onLeave ? 'common.back' : 'more.signOut')}
-          onPress={leave}
-        />
-      </EmptyState>
+    <SafeAreaView style={styles.screen}>
       <OfflineBanner />
-    </View>
+      <View style={styles.frame}>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('crash.title')}
+          text={t('crash.text')}
+        >
+          <Button title={t('common.tryAgain')} onPress={onRetry} />
+          <Button
+            variant="secondary"
+            title={t(onLeave ? 'common.back' : 'more.signOut')}
+            onPress={leave}
+          />
+        </EmptyState>
+      </View>
+    </SafeAreaView>
   );
 }
 
@@ -56,10 +59,6 @@ export class ErrorBoundary extends Component {
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    flex: 1,
-    justifyContent: 'center',
-    padding: spacing.md,
-    backgroundColor: colors.background,
-  },
+  screen: { flex: 1, backgroundColor: colors.background },
+  frame: { flex: 1, justifyContent: 'center', padding: spacing.md },
 });

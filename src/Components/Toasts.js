@@ -13,8 +13,8 @@ import { Row } from './Layout';
 import { Text } from './Text';
 
 const SHOWN_MS = { success: 4000, danger: 8000 };
-// Clears the tab bar, or a form's button.
-const BOTTOM_OFFSET = 88;
+// Clears the tab bar and a button above it.
+const BOTTOM_OFFSET = 132;
 
 const ICONS = { success: 'check-circle', danger: 'alert-circle' };
 

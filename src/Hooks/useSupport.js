@@ -1,4 +1,10 @@
-import { cleanCode, digitsOf, sortVisits } from '@alinha/functions/domain';
+import {
+  cleanCode,
+  digitsOf,
+  saoPauloDay,
+  sortVisits,
+} from '@alinha/functions/domain';
+import { useEffect } from 'react';
 import { useMembership } from './useMembership';
 import { usePagedRead } from './usePagedRead';
 import { useNow } from './usePhone';
@@ -33,6 +39,13 @@ export function useVisits() {
   const now = useNow();
   const scheduled = usePagedRead('scheduledVisits');
   const ended = usePagedRead('endedVisits');
+  // Past visits that the carrier never closed must not crowd out the upcoming ones.
+  useEffect(() => {
+    if (scheduled.data?.every(visit => visit.date < saoPauloDay(now))) {
+      scheduled.loadMore();
+    }
+  });
+
   // The first read is the one that pages, so ended visits follow once every scheduled one is listed.
   return joinReads(
     scheduled.hasMore ? [scheduled] : [ended, scheduled],

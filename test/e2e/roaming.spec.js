@@ -77,7 +77,11 @@ test('beyond 3: roaming goes off after its last day, though the carrier is down 
 }) => {
   const { manager, companyId } = await addCompany();
   await app.page.clock.install();
-  await app.signIn(manager, 'alinha://lines');
+  await app.signIn(manager);
+  await app.button('Roaming on: 1').click();
+  await expect(app.radio('Roaming on 1')).toBeChecked();
+  await expect(app.radio('Roaming on 1')).toBeInViewport({ ratio: 0.9 });
+  await app.look('lines-roaming');
   await app.radio('Roaming with no end 1').click();
   await app.part('line').filter({ hasText: 'no end date' }).click();
   await app.button(/Last day of roaming/).click();

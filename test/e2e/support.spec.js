@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { isAllowedVisitDate } from '../../functions/domain/index.js';
 import { addCompany, control, expect, loseReplyOf, test } from './fixtures.js';
 
@@ -117,7 +118,7 @@ test('acceptance 10: a scheduled visit appears in the open Visits tab with its d
 test('tickets are paged, filtered, found by protocol number, and readable offline', async ({
   app,
 }) => {
-  const company = await addCompany({ ticketCount: 45, hasFixedServices: true });
+  const company = await addCompany({ ticketCount: 90, hasFixedServices: true });
   const [oldest] = await ticketsAtCarrier(company);
   await app.signIn(company.manager, 'alinha://support');
   await expect(app.part('ticket').first()).toContainText('Visit scheduled');
@@ -145,7 +146,12 @@ test('tickets are paged, filtered, found by protocol number, and readable offlin
   await expect(app.part('ticket').first()).toBeVisible();
   await expect(app.button('New ticket')).toBeDisabled();
   await app.tab('Visits').click();
-  await expect(app.part('visit').first()).toContainText('Scheduled');
+  const upcoming = (
+    await control('list', { feedId: company.companyId, type: 'visit' })
+  ).at(-1);
+  await expect(app.part('visit').first()).toContainText(
+    moment(upcoming.date).format('D MMM YYYY'),
+  );
   await app.look('visits-offline');
 });
 

@@ -9,6 +9,9 @@ import { CopyButton } from '../../Components/CopyButton';
 import { FactRow } from '../../Components/Rows';
 import { useWords } from '../../Hooks/useWords';
 
+// Left to itself, the line would break between a block and its check digit.
+const inTwoRows = typedLine => typedLine.replace(/^(\S+ \S+) /, '$1\n');
+
 export function PaymentCard({ bill }) {
   const { t } = useWords();
   const amount = amountToPay(bill);
@@ -17,8 +20,8 @@ export function PaymentCard({ bill }) {
       <Card>
         <CodeBox
           label={t('bills.barcode')}
-          code={formatTypedLine(bill.barcode)}
-          variant="label"
+          code={inTwoRows(formatTypedLine(bill.barcode))}
+          variant="body"
         />
         <FactRow label={t('bills.toPay')} value={formatMoney(amount)} />
         <CopyButton
