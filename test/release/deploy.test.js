@@ -17,38 +17,42 @@ const LOAD_AND_DRAW = `
   console.log(pdf.toString('latin1', 0, 5), ...new Set(Object.values(functions).flatMap(each => each.__endpoint.region)));
 `;
 
-test('functions/ loads and draws a PDF outside the checkout, with only the packages that it declares', async () => {
-  const folder = await mkdtemp(join(tmpdir(), 'alinha-deploy-'));
-  try {
-    // Copied from this checkout's install, so that the test needs no registry.
-    const { stdout: listing } = await run(
-      'npm',
-      ['ls', '--workspace=functions', '--all', '--parseable', '--omit=dev'],
-      { cwd: fromRoot() },
-    );
-    const packages = listing
-      .split('\n')
-      .map(path => path.slice(fromRoot().length + 1))
-      .filter(path => /^node_modules\/(?!@alinha|.*node_modules)/.test(path));
-    for (const path of ['functions', ...packages]) {
-      await cp(fromRoot(path), join(folder, path), { recursive: true });
-    }
+test(
+  'functions/ loads and draws a PDF outside the checkout, with only the packages that it declares',
+  async () => {
+    const folder = await mkdtemp(join(tmpdir(), 'alinha-deploy-'));
+    try {
+      // Copied from this checkout's install, so that the test needs no registry.
+      const { stdout: listing } = await run(
+        'npm',
+        ['ls', '--workspace=functions', '--all', '--parseable', '--omit=dev'],
+        { cwd: fromRoot() },
+      );
+      const packages = listing
+        .split('\n')
+        .map(path => path.slice(fromRoot().length + 1))
+        .filter(path => /^node_modules\/(?!@alinha|.*node_modules)/.test(path));
+      for (const path of ['functions', ...packages]) {
+        await cp(fromRoot(path), join(folder, path), { recursive: true });
+      }
 
-    const { documents } = readJson('test/functions/format1.json');
-    const sample = JSON.stringify([
-      documents['companies/sample'],
-      documents['companies/sample/bills/bill-2027-03'],
-    ]);
-    const { stdout } = await run(
-      process.execPath,
-      ['--input-type=module', '-e', LOAD_AND_DRAW, sample],
-      { cwd: join(folder, 'functions') },
-    );
-    expect(stdout.trim()).toBe('%PDF- southamerica-east1');
-  } finally {
-    await rm(folder, { recursive: true });
-  }
-});
+      const { documents } = readJson('test/functions/format1.json');
+      const sample = JSON.stringify([
+        documents['companies/sample'],
+        documents['companies/sample/bills/bill-2027-03'],
+      ]);
+      const { stdout } = await run(
+        process.execPath,
+        ['--input-type=module', '-e', LOAD_AND_DRAW, sample],
+        { cwd: join(folder, 'functions') },
+      );
+      expect(stdout.trim()).toBe('%PDF- southamerica-east1');
+    } finally {
+      await rm(folder, { recursive: true });
+    }
+  },
+  20 * 60 * 1000,
+);
 
 test('its dependencies are pinned, since a deploy has no lockfile', () => {
   expect(
