@@ -26,7 +26,6 @@ export function useToast() {
 /** Opens a page or the dialler. */
 export function useOpenOutside() {
   const { device } = useServices();
-
   const toast = useToast();
   return async url => {
     try {
