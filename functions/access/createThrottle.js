@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { DOCUMENT_FORMAT, MINUTE_MS, RATES, Refusal } from '../domain/index.js';
+import { hashedId } from '../firestore/hashedId.js';
 
 /**
  * `throttle(rate, key)` counts a try before it runs, so simultaneous ones cannot
@@ -12,11 +12,7 @@ export const createThrottle =
     const { limit, windowMs } = RATES[rate];
     const now = clock.now();
     const windowEnd = (Math.floor(now / windowMs) + 1) * windowMs;
-    const ref = db.doc(
-      `throttles/${createHash('sha256')
-        .update(`${rate} ${windowEnd} ${key}`)
-        .digest('hex')}`,
-    );
+    const ref = db.doc(`throttles/${hashedId(`${rate} ${windowEnd} ${key}`)}`);
     const add = count =>
       ref.set(
         {

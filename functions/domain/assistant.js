@@ -1,10 +1,10 @@
-import { textLength } from './text.js';
+import { lengthFault } from './text.js';
 
 const MAX_QUESTION_LENGTH = 500;
 
 export function questionFault(typed) {
-  if (textLength(typed) === 0) {
-    return 'questionMissing';
-  }
-  return textLength(typed) > MAX_QUESTION_LENGTH ? 'questionTooLong' : null;
+  return lengthFault(typed, MAX_QUESTION_LENGTH, {
+    missing: 'questionMissing',
+    tooLong: 'questionTooLong',
+  });
 }

@@ -1,9 +1,9 @@
 import { isValidBoleto } from '@brazilian-utils/brazilian-utils/is-valid-boleto';
-import { cleanCode } from './text.js';
+import { compactCode } from './text.js';
 
 /** The 44 digits that the printed bars carry, or null when a check digit is wrong. */
 export function barcodeFromTypedLine(typedLine) {
-  const digits = cleanCode(typedLine).replace(/[\s.-]/g, '');
+  const digits = compactCode(typedLine);
   if (!/^\d{47,48}$/.test(digits) || !isValidBoleto(digits)) {
     return null;
   }

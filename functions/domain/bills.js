@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { amountInTypedLine } from './barcode.js';
-import { saoPauloDay } from './days.js';
+import { isPastLastDay } from './days.js';
 
 export const BILLS_SHOWN = 12;
 export const CHARGE_CATEGORIES = [
@@ -15,7 +15,7 @@ export function billStatus({ dueDate, paidAt }, now) {
   if (paidAt) {
     return 'paid';
   }
-  return saoPauloDay(now) > dueDate ? 'overdue' : 'open';
+  return isPastLastDay(dueDate, now) ? 'overdue' : 'open';
 }
 
 export const sumCents = items =>

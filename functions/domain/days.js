@@ -21,3 +21,5 @@ export const addDays = (day, count) =>
 
 export const daysBetween = (from, to) =>
   moment.utc(to).diff(moment.utc(from), 'days');
+
+export const isPastLastDay = (lastDay, now) => saoPauloDay(now) > lastDay;

@@ -1,4 +1,4 @@
-import { cleanCode } from './text.js';
+import { compactCode } from './text.js';
 
 export function luhnCheckDigit(digits) {
   const sum = [...digits].reverse().reduce((total, digit, index) => {
@@ -10,9 +10,7 @@ export function luhnCheckDigit(digits) {
 
 export function parseIccid(typed) {
   // Some SIMs print a padding F after 19 digits.
-  const value = cleanCode(typed)
-    .replace(/[\s.-]/g, '')
-    .replace(/f$/i, '');
+  const value = compactCode(typed).replace(/f$/i, '');
   if (!/^\d{19,20}$/.test(value)) {
     return { error: 'iccidFormat' };
   }

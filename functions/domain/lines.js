@@ -1,6 +1,6 @@
 import { addDays, saoPauloDay } from './days.js';
 import { parseIccid } from './iccid.js';
-import { cleanText, textLength } from './text.js';
+import { cleanText, lengthFault } from './text.js';
 
 // Each `…Fault` answers with an error code, or null when all is well.
 
@@ -21,11 +21,10 @@ export const notSuspendedFault = line =>
 export const cleanLabel = typed => cleanText(typed).replace(/\s+/g, ' ');
 
 export function labelFault(typed) {
-  const length = textLength(cleanLabel(typed));
-  if (length === 0) {
-    return 'labelMissing';
-  }
-  return length > MAX_LABEL_LENGTH ? 'labelTooLong' : null;
+  return lengthFault(cleanLabel(typed), MAX_LABEL_LENGTH, {
+    missing: 'labelMissing',
+    tooLong: 'labelTooLong',
+  });
 }
 
 export function newIccidFault(typed, line) {
@@ -34,12 +33,10 @@ export function newIccidFault(typed, line) {
 }
 
 export function swapReasonFault(typed) {
-  if (textLength(typed) === 0) {
-    return 'swapReasonMissing';
-  }
-  return textLength(typed) > MAX_SWAP_REASON_LENGTH
-    ? 'swapReasonTooLong'
-    : null;
+  return lengthFault(typed, MAX_SWAP_REASON_LENGTH, {
+    missing: 'swapReasonMissing',
+    tooLong: 'swapReasonTooLong',
+  });
 }
 
 export function roamingEndRange(now) {

@@ -1,6 +1,6 @@
 import { isValidCnpj } from '@brazilian-utils/brazilian-utils/is-valid-cnpj';
 import { isValidPhone } from '@brazilian-utils/brazilian-utils/is-valid-phone';
-import { cleanCode } from './text.js';
+import { compactCode } from './text.js';
 
 const CNPJ = /^[0-9A-Z]{12}\d{2}$/;
 // A country code, then a trunk zero with or without a carrier code; all optional.
@@ -8,9 +8,7 @@ const PHONE =
   /^(?:\+55|0055|55)?(?:0(?:\d\d)?)?([1-9]\d(?:9\d{8}|[2-5]\d{7}))$/;
 
 export function parseSignInId(typed) {
-  const text = cleanCode(typed)
-    .toUpperCase()
-    .replace(/[\s.-]/g, '');
+  const text = compactCode(typed).toUpperCase();
   if (text === '') {
     return { error: 'signInIdMissing' };
   }

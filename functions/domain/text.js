@@ -30,3 +30,15 @@ export const foldText = text =>
     .toLowerCase();
 
 export const digitsOf = text => text.replace(/\D/g, '');
+
+/** A code without the spaces, dots and dashes that group its characters. */
+export const compactCode = text => cleanCode(text).replace(/[\s.-]/g, '');
+
+/** For required text: the `missing` or `tooLong` code, or null. */
+export function lengthFault(text, max, { missing, tooLong }) {
+  const length = textLength(text);
+  if (length === 0) {
+    return missing;
+  }
+  return length > max ? tooLong : null;
+}

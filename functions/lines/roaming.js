@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import pMap from 'p-map';
 import { z } from 'zod';
 import { day, id } from '../carrier/contract/fields.js';
@@ -13,6 +12,7 @@ import {
   roamingEndFault,
   startOfSaoPauloDay,
 } from '../domain/index.js';
+import { hashedId } from '../firestore/hashedId.js';
 import { transact } from '../firestore/transact.js';
 import { noteOwnChange } from './history.js';
 import { requireLine, updateLine } from './lineDocuments.js';
@@ -96,9 +96,7 @@ export async function endOverdueRoaming({ db, clock }, orders) {
           userName: null,
           membershipId: null,
         },
-        requestId: createHash('sha256')
-          .update(`${line.ref.path} ${dueAt}`)
-          .digest('hex'),
+        requestId: hashedId(`${line.ref.path} ${dueAt}`),
         kind: 'roaming',
         input: { lineId: line.id, enabled: false, dueAt },
       });

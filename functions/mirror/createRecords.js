@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import { recordId, version } from '../carrier/contract/fields.js';
 import {
@@ -7,6 +6,7 @@ import {
   companyRecord,
 } from '../carrier/contract/records.js';
 import { DAY_MS, DOCUMENT_FORMAT } from '../domain/index.js';
+import { hashedId } from '../firestore/hashedId.js';
 import { unlessDeleted } from '../firestore/documents.js';
 
 const SET_ASIDE_FOR_MS = 30 * DAY_MS;
@@ -32,9 +32,7 @@ export function createRecords({ db, clock, log, recordTypes }) {
   async function setAside(feedId, raw, fault) {
     const record = { feedId, ...readableParts.parse(raw) };
     log.error('Carrier record set aside', { ...record, fault });
-    const key = createHash('sha256')
-      .update(JSON.stringify(record))
-      .digest('hex');
+    const key = hashedId(JSON.stringify(record));
     await db.doc(`setAside/${key}`).set({
       ...record,
       fault,

@@ -4,6 +4,7 @@ import { day, id } from '../carrier/contract/fields.js';
 import {
   cleanText,
   refuseIf,
+  ROLES,
   SERVICE_TYPES,
   ticketFaults,
 } from '../domain/index.js';
@@ -12,7 +13,7 @@ import { serviceLabel } from './serviceLabel.js';
 import { openTicket, recordDelivery } from './ticketDocuments.js';
 
 export const ticketOrder = {
-  roles: ['manager', 'employee'],
+  roles: ROLES,
   rate: 'ticket',
   input: z.object({
     serviceType: z.enum(SERVICE_TYPES),
