@@ -22,7 +22,7 @@ export const usePackages = () =>
     (purchases, offers, own) => ({ purchases, offers, ...own }),
   );
 
-function progressOf({ phase, order, error }, latest, now) {
+function progressOf({ phase, intent, error }, latest, now) {
   if (error) {
     return { step: 'failed', error };
   }
@@ -30,7 +30,7 @@ function progressOf({ phase, order, error }, latest, now) {
     return { step: 'checking' };
   }
   // Until the list has this order, its newest entry is an earlier purchase.
-  const isListBehind = order && latest?.id !== order.id && phase;
+  const isListBehind = intent && !latest?.id.endsWith(intent.requestId);
   if (phase === 'sending' || isListBehind) {
     return { step: 'sending' };
   }

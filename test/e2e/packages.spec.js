@@ -149,6 +149,33 @@ test('when the reply is lost, the app checks before it offers another purchase',
   expect(await charged(company)).toBe(PRICE);
 });
 
+test("after a relaunch offline, an earlier purchase's outcome does not pass for the latest", async ({
+  app,
+}) => {
+  const company = await openPackages(app);
+  await control('failNext', { fault: 'refuse' });
+  await buy(app);
+  await expect(progress(app)).toContainText('Purchase failed');
+
+  // The reply reaches the phone, but the list's update does not.
+  await app.page.route(
+    '**/placeOrder',
+    route => app.setPhone('offline', true).then(() => route.continue()),
+    { times: 1 },
+  );
+  await buy(app);
+  await expect
+    .poll(async () => (await app.stored())['persist:orders'])
+    .toContain('isStored');
+  await app.setAirplaneMode(true);
+  await app.relaunch('alinha://packages');
+  await expect(progress(app)).toContainText('Confirming your purchase');
+
+  await app.setAirplaneMode(false);
+  await expect(progress(app)).toContainText('Package active');
+  expect(await charged(company)).toBe(PRICE);
+});
+
 test('a request that never arrived is reported, and buys nothing when it arrives late', async ({
   app,
 }) => {
