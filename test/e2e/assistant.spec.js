@@ -1,10 +1,10 @@
 import { formatMoney } from '../../functions/domain/index.js';
-import { addCompany, control, expect, test } from './fixtures.js';
+import { control, expect, importCompany, test } from './fixtures.js';
 
 test("a suggested question is answered from the manager's own bills, with a link", async ({
   app,
 }) => {
-  const company = await addCompany({ billCount: 1 });
+  const company = await importCompany({ billCount: 1 });
   const [bill] = await control('list', {
     feedId: company.companyId,
     type: 'bill',
@@ -26,7 +26,7 @@ test("a suggested question is answered from the manager's own bills, with a link
 test('when the model fails, "Open ticket" carries the question into the form', async ({
   app,
 }) => {
-  await app.signIn((await addCompany()).employee, 'alinha://assistant');
+  await app.signIn((await importCompany()).employee, 'alinha://assistant');
   await app.field('Ask a question').fill('x'.repeat(501));
   await app.button('Send').click();
   await expect(app.text('within 500 characters')).toBeVisible();

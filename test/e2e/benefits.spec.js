@@ -1,9 +1,9 @@
-import { addCompany, control, expect, test } from './fixtures.js';
+import { control, expect, importCompany, test } from './fixtures.js';
 
 test('an employee redeems a pet perk; a failure shows no code and can be retried', async ({
   app,
 }) => {
-  await app.signIn((await addCompany()).employee);
+  await app.signIn((await importCompany()).employee);
   await app.tab('Benefits').click();
   await expect(app.part('benefit')).toHaveCount(5);
   await expect(app.text(/festival|coworking/)).toHaveCount(0);
@@ -33,7 +33,7 @@ test('an employee redeems a pet perk; a failure shows no code and can be retried
 test('a manager sees the offers for managers and for everyone', async ({
   app,
 }) => {
-  await app.signIn((await addCompany()).manager);
+  await app.signIn((await importCompany()).manager);
   await app.button('Benefits').click();
   await expect(app.part('benefit')).toHaveCount(4);
   await expect(app.text('Employees')).toHaveCount(0);

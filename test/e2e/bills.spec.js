@@ -4,7 +4,7 @@ import {
   startOfSaoPauloDay,
   addDays,
 } from '../../functions/domain/index.js';
-import { addCompany, control, expect, test } from './fixtures.js';
+import { control, expect, importCompany, test } from './fixtures.js';
 
 const billsOf = async ({ companyId }) =>
   (await control('list', { feedId: companyId, type: 'bill' })).reverse();
@@ -13,7 +13,7 @@ const centsIn = text =>
   (text.includes('\u2212') ? -1 : 1);
 
 async function openNewestBill(app, options) {
-  const company = await addCompany({ billCount: 1, ...options });
+  const company = await importCompany({ billCount: 1, ...options });
   const bills = await billsOf(company);
   await app.signIn(company.manager, `alinha://bills/${bills[0].id}`);
   return { company, bill: bills[0], bills };
@@ -22,7 +22,7 @@ async function openNewestBill(app, options) {
 test('acceptance 1: a company with no bills shows "No bills yet"', async ({
   app,
 }) => {
-  await app.signIn((await addCompany()).manager);
+  await app.signIn((await importCompany()).manager);
   await expect(app.text('Nothing to pay')).toBeVisible();
   await app.look('home-nothing-to-pay');
   await app.tab('Bills').click();
@@ -33,7 +33,7 @@ test('acceptance 1: a company with no bills shows "No bills yet"', async ({
 test('acceptance 2: "Copy barcode" copies the digits and shows a toast', async ({
   app,
 }) => {
-  const company = await addCompany({ billCount: 1 });
+  const company = await importCompany({ billCount: 1 });
   await app.signIn(company.manager);
   await app.button('View bill').click();
   await app.button('Copy barcode').click();
@@ -89,7 +89,7 @@ test('a failed download shows progress, leaves no file and can be tried again', 
 test('Home and Bills show each state of a bill, and follow a payment', async ({
   app,
 }) => {
-  const company = await addCompany({
+  const company = await importCompany({
     lineCount: 40,
     billCount: 14,
     ticketCount: 4,
@@ -131,7 +131,7 @@ test('Home and Bills show each state of a bill, and follow a payment', async ({
 test('a bill turns overdue at midnight in São Paulo, with no write', async ({
   app,
 }) => {
-  const company = await addCompany({ billCount: 1 });
+  const company = await importCompany({ billCount: 1 });
   const [bill] = await billsOf(company);
   await app.page.clock.install({
     time: startOfSaoPauloDay(addDays(bill.dueDate, 1)) - 10 * 60 * 1000,

@@ -1,7 +1,7 @@
-import { addCompany, expect, test } from './fixtures.js';
+import { expect, importCompany, test } from './fixtures.js';
 
 async function signInWithBiometrics(app) {
-  const company = await addCompany();
+  const company = await importCompany();
   await app.launch();
   await app.setPhone('sensor', true);
   await app.submitSignIn(company.manager);
@@ -47,7 +47,7 @@ test("cancelling the prompt leaves the password, and another person's finds noth
   await expect(app.button('Unlock with biometrics')).toBeVisible();
   await app.look('locked');
 
-  await app.submitSignIn((await addCompany()).employee);
+  await app.submitSignIn((await importCompany()).employee);
   await app.button('Not now').click();
   await app.relaunch();
   await expect(app.button('Buy package')).toBeVisible();

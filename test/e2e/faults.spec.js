@@ -1,8 +1,8 @@
 import { HOUR_MS } from '../../functions/domain/index.js';
-import { addCompany, expect, test } from './fixtures.js';
+import { expect, importCompany, test } from './fixtures.js';
 
 async function signInToHome(app) {
-  const company = await addCompany({ billCount: 1 });
+  const company = await importCompany({ billCount: 1 });
   await app.signIn(company.manager);
   await expect(app.button('View bill')).toBeVisible();
   return company;

@@ -1,11 +1,17 @@
 import { expect, test as base } from '@playwright/test';
+import { connectAdmin } from '../../dev/stack/connectAdmin.js';
 import { PHONE } from '../support/chromium.js';
 import { driveApp } from '../support/driveApp.js';
+import { addImportedCompany } from '../support/mirrored.js';
+import { stackSettings } from '../support/stackSettings.js';
 import { control } from '../support/wire.js';
 import { look } from './look.js';
 
-export { addCompany, control } from '../support/wire.js';
-export { expect };
+export { control, expect };
+
+export const { db } = connectAdmin(stackSettings().projectId);
+
+export const importCompany = options => addImportedCompany(db, options);
 
 async function lendApp(page, provide) {
   const errors = [];

@@ -1,10 +1,10 @@
 import { formatPhone } from '../../functions/domain/index.js';
-import { addCompany, control, expect, test } from './fixtures.js';
+import { control, expect, importCompany, test } from './fixtures.js';
 
 const NEW_ICCID = '8955 9932-7984 2733-244';
 
 async function openLine(app, lineId) {
-  const company = await addCompany();
+  const company = await importCompany();
   await app.signIn(company.manager, `alinha://lines/${lineId}`);
   const lines = await control('list', {
     feedId: company.companyId,
@@ -122,7 +122,7 @@ test('a label of up to 40 characters is saved, and shows in the list', async ({
 test('search finds a line however its number or name is typed, offline too', async ({
   app,
 }) => {
-  const company = await addCompany({ lineCount: 300, usageDays: 0 });
+  const company = await importCompany({ lineCount: 300, usageDays: 0 });
   const { msisdn } = (
     await control('list', { feedId: company.companyId, type: 'line' })
   )[2];
@@ -149,7 +149,7 @@ test('search finds a line however its number or name is typed, offline too', asy
 test('going back keeps the search and the scroll position', async ({ app }) => {
   await app.signIn(
     (
-      await addCompany({ lineCount: 300, usageDays: 0 })
+      await importCompany({ lineCount: 300, usageDays: 0 })
     ).manager,
     'alinha://lines',
   );

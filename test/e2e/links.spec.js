@@ -1,9 +1,9 @@
-import { addCompany, control, expect, test } from './fixtures.js';
+import { control, expect, importCompany, test } from './fixtures.js';
 
 test('acceptance 8: an employee has no Bills or other lines, and links to them land on Home', async ({
   app,
 }) => {
-  const { employee, companyId } = await addCompany({ billCount: 1 });
+  const { employee, companyId } = await importCompany({ billCount: 1 });
   await app.signIn(employee, 'alinha://bills');
   await expect(app.button('Buy package')).toBeVisible();
   await expect(app.page.getByRole('tab')).toHaveText([
@@ -32,7 +32,7 @@ test("a manager's link switches to the right company, and lands on Home for anyo
   app,
 }) => {
   const [first, second, foreign] = await Promise.all(
-    ['First', 'Second', 'Foreign'].map(name => addCompany({ name })),
+    ['First', 'Second', 'Foreign'].map(name => importCompany({ name })),
   );
   await control('grant', { ...first.manager, companyId: second.companyId });
   await app.signIn(first.manager, `alinha://lines?company=${first.companyId}`);

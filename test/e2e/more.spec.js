@@ -1,12 +1,10 @@
-import { connectAdmin } from '../../dev/stack/connectAdmin.js';
 import { readRows } from '../../functions/firestore/documents.js';
-import { stackSettings } from '../support/stackSettings.js';
-import { addCompany, expect, test } from './fixtures.js';
+import { db, expect, importCompany, test } from './fixtures.js';
 
 test('feedback needs a rating, keeps its text through a failure, and is stored', async ({
   app,
 }) => {
-  const { employee } = await addCompany();
+  const { employee } = await importCompany();
   const comment = '🙂'.repeat(500);
   await app.signIn(employee);
   await app.button('More').click();
@@ -29,13 +27,11 @@ test('feedback needs a rating, keeps its text through a failure, and is stored',
   await app.button('Send').click();
   await expect(app.toast).toContainText('Thank you');
 
-  const { db, close } = connectAdmin(stackSettings().projectId);
   expect(
     await readRows(
       db.collection('feedback').where('userId', '==', employee.subject),
     ),
   ).toMatchObject([{ rating: 4, comment }]);
-  await close();
 });
 
 test.describe('on a Brazilian phone', () => {
@@ -44,7 +40,7 @@ test.describe('on a Brazilian phone', () => {
   test('the app is in Portuguese, plurals too, without what Hermes lacks', async ({
     app,
   }) => {
-    const { employee } = await addCompany();
+    const { employee } = await importCompany();
     await app.page.addInitScript(() => {
       delete Intl.PluralRules;
       delete Intl.RelativeTimeFormat;

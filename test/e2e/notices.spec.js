@@ -1,4 +1,4 @@
-import { addCompany, control, expect, test } from './fixtures.js';
+import { control, expect, importCompany, test } from './fixtures.js';
 
 async function buyAndLeave(app, { companyId }) {
   await control('failNext', { fault: 'hold' });
@@ -14,7 +14,7 @@ async function buyAndLeave(app, { companyId }) {
 test("a push and a pending purchase's outcome show as notices that open their screens", async ({
   app,
 }) => {
-  const company = await addCompany();
+  const company = await importCompany();
   await app.signIn(company.employee);
   await control('sendPush', {
     title: 'Alinha',
@@ -30,7 +30,7 @@ test("a push and a pending purchase's outcome show as notices that open their sc
 });
 
 test('refusing notices breaks nothing', async ({ app }) => {
-  const company = await addCompany();
+  const company = await importCompany();
   await app.signIn(company.employee);
   await app.setPhone('noticesRefused', true);
   await buyAndLeave(app, company);

@@ -1,8 +1,8 @@
 import { ORDER_PATIENCE_MS, sumCents } from '../../functions/domain/index.js';
 import {
-  addCompany,
   control,
   expect,
+  importCompany,
   loseReplyOf,
   patchLine,
   test,
@@ -17,7 +17,7 @@ const progress = app => app.part('purchase-progress');
 const buyButton = app => app.button('Buy Internet 1 GB');
 
 async function openPackages(app) {
-  const company = await addCompany();
+  const company = await importCompany();
   await app.signIn(company.employee, 'alinha://packages');
   return company;
 }
@@ -42,7 +42,7 @@ test('acceptance 7: at 85% the bar is amber, and a 1 GB package adds 1,024 MB', 
   app,
   secondPhone,
 }) => {
-  const company = await addCompany();
+  const company = await importCompany();
   await app.signIn(company.employee);
   const bar = app.page.getByRole('progressbar', { name: 'Data' });
   await expect(bar).toHaveAttribute('aria-valuenow', '85');

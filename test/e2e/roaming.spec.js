@@ -1,5 +1,5 @@
 import { DAY_MS, saoPauloDay } from '../../functions/domain/index.js';
-import { addCompany, control, expect, test } from './fixtures.js';
+import { control, expect, importCompany, test } from './fixtures.js';
 
 const roamingSwitch = app =>
   app.page.getByRole('switch', { name: 'International roaming' });
@@ -24,7 +24,7 @@ async function switchAndHold(app) {
 test('acceptance 4: roaming shows pending, then on; a refusal reverts it with an error', async ({
   app,
 }) => {
-  const { manager, companyId } = await addCompany();
+  const { manager, companyId } = await importCompany();
   await app.signIn(manager, 'alinha://lines/line-3');
   await switchAndHold(app);
   await app.look('line-roaming-pending', { whole: true });
@@ -47,8 +47,8 @@ test('a pending change shows after a relaunch and on a second phone; its refusal
   app,
   secondPhone,
 }) => {
-  const { manager, companyId } = await addCompany();
-  const colleague = (await addCompany()).manager;
+  const { manager, companyId } = await importCompany();
+  const colleague = (await importCompany()).manager;
   await control('grant', { ...colleague, companyId });
   await app.signIn(manager, 'alinha://lines/line-3');
   await secondPhone.signIn(
@@ -75,7 +75,7 @@ test('a pending change shows after a relaunch and on a second phone; its refusal
 test('beyond 3: roaming goes off after its last day, though the carrier is down then', async ({
   app,
 }) => {
-  const { manager, companyId } = await addCompany();
+  const { manager, companyId } = await importCompany();
   await app.page.clock.install();
   await app.signIn(manager);
   await app.button('Roaming on: 1').click();

@@ -4,7 +4,8 @@ import {
   isoTime,
   SIGN_IN_LASTS_MS,
 } from '../../functions/domain/index.js';
-import { addCompany, control, expect, test } from './fixtures.js';
+import { addCompany } from '../support/wire.js';
+import { control, expect, importCompany, test } from './fixtures.js';
 
 const storedText = async app =>
   JSON.stringify([
@@ -15,7 +16,7 @@ const expectNothingOf = (app, { companyId }) =>
   expect.poll(() => storedText(app)).not.toContain(companyId);
 
 async function signInWithABill(app) {
-  const company = await addCompany({ billCount: 1 });
+  const company = await importCompany({ billCount: 1 });
   await app.signIn(company.manager);
   await app.button('View bill').click();
   await expect(app.button('Copy barcode')).toBeVisible();
@@ -26,7 +27,7 @@ async function signInWithABill(app) {
 test('the form names each fault, keeps what was typed, and can show the password', async ({
   app,
 }) => {
-  const { cnpj, manager } = await addCompany();
+  const { cnpj, manager } = await importCompany();
   await app.launch();
   await expect(
     app.page.getByRole('link', { name: 'First access or forgot password?' }),
@@ -72,8 +73,8 @@ test('until the first import ends, no screen claims to be empty', async ({
 test('a person with several memberships picks one, which is remembered and can be switched', async ({
   app,
 }) => {
-  const first = await addCompany();
-  const second = await addCompany({
+  const first = await importCompany();
+  const second = await importCompany({
     name: 'Ipê Estúdio Criativo de Comunicação Ltda.',
     billCount: 1,
   });

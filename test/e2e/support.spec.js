@@ -1,12 +1,18 @@
 import moment from 'moment';
 import { isAllowedVisitDate } from '../../functions/domain/index.js';
-import { addCompany, control, expect, loseReplyOf, test } from './fixtures.js';
+import {
+  control,
+  expect,
+  importCompany,
+  loseReplyOf,
+  test,
+} from './fixtures.js';
 
 const ticketsAtCarrier = ({ companyId }) =>
   control('list', { feedId: companyId, type: 'ticket' });
 
 async function startEmployeeTicket(app) {
-  const company = await addCompany({ ticketCount: 2 });
+  const company = await importCompany({ ticketCount: 2 });
   await app.signIn(company.employee, 'alinha://new-ticket');
   await app.radio('No signal').click();
   await app.field('Description').fill('Sem sinal desde ontem à noite 📵');
@@ -16,7 +22,7 @@ async function startEmployeeTicket(app) {
 test('acceptance 9: 5 characters are blocked; 20 give a protocol number and an open ticket', async ({
   app,
 }) => {
-  await app.signIn((await addCompany()).manager);
+  await app.signIn((await importCompany()).manager);
   await app.tab('Support').click();
   await expect(app.text('No tickets yet')).toBeVisible();
   await app.look('tickets-empty');
@@ -52,7 +58,7 @@ test('acceptance 9: 5 characters are blocked; 20 give a protocol number and an o
 test('acceptance 10: a scheduled visit appears in the open Visits tab with its date and period', async ({
   app,
 }) => {
-  const company = await addCompany({ hasFixedServices: true });
+  const company = await importCompany({ hasFixedServices: true });
   const { companyId } = company;
   await app.signIn(company.manager, 'alinha://support');
   await app.button('New ticket').click();
@@ -98,6 +104,7 @@ test('acceptance 10: a scheduled visit appears in the open Visits tab with its d
     date: '2040-03-15',
     note: 'Remarcada pelo técnico.',
   });
+  await expect(app.part('visit')).toContainText('Rescheduled');
   await app.part('visit').click();
   await expect(app.part('timeline')).toContainText(
     /Open.*Visit scheduled.*Remarcada pelo técnico/,
@@ -118,7 +125,10 @@ test('acceptance 10: a scheduled visit appears in the open Visits tab with its d
 test('tickets are paged, filtered, found by protocol number, and readable offline', async ({
   app,
 }) => {
-  const company = await addCompany({ ticketCount: 90, hasFixedServices: true });
+  const company = await importCompany({
+    ticketCount: 90,
+    hasFixedServices: true,
+  });
   const [oldest] = await ticketsAtCarrier(company);
   await app.signIn(company.manager, 'alinha://support');
   await expect(app.part('ticket').first()).toContainText('Visit scheduled');
@@ -189,6 +199,7 @@ test('a ticket that the carrier refuses shows as cancelled, with the reason', as
   await startEmployeeTicket(app);
   await control('failNext', { fault: 'refuse', reason: 'serviceUnknown' });
   await app.button('Submit ticket').click();
+  await expect(app.toast).toContainText('The company no longer has');
   await app.button('View ticket').click();
   await expect(
     app.text(/did not accept this ticket\. The company no longer has/),
@@ -219,7 +230,7 @@ test('the draft outlives a failed submit and a relaunch; a lost reply and a doub
 test('"Report a problem" fills in the line, and asks before it replaces a draft', async ({
   app,
 }) => {
-  await app.signIn((await addCompany()).manager, 'alinha://new-ticket');
+  await app.signIn((await importCompany()).manager, 'alinha://new-ticket');
   await app.field('Description').fill('Half a thought');
   await app.back();
   await app.openLink('alinha://lines/line-3');

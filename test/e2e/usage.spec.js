@@ -1,11 +1,11 @@
-import { addCompany, expect, test } from './fixtures.js';
+import { expect, importCompany, test } from './fixtures.js';
 
 const chart = app => app.page.getByRole('img', { name: /a day on average/ });
 
 test('the overview shows the daily total and the top 10, each opening its line', async ({
   app,
 }) => {
-  await app.signIn((await addCompany({ lineCount: 40 })).manager);
+  await app.signIn((await importCompany({ lineCount: 40 })).manager);
   await app.button('Usage').click();
   await expect(chart(app)).toBeVisible();
   await expect(app.part('top-line')).toHaveCount(10);
@@ -24,7 +24,7 @@ test('the overview shows the daily total and the top 10, each opening its line',
 test('the charts cope with a single day and with no usage', async ({ app }) => {
   await app.signIn(
     (
-      await addCompany({ daysIntoCycle: 0 })
+      await importCompany({ daysIntoCycle: 0 })
     ).manager,
     'alinha://usage',
   );
@@ -40,7 +40,7 @@ test('beyond 4: both roles see when the data runs out, and Packages marks the ch
   app,
   secondPhone,
 }) => {
-  const { employee, manager } = await addCompany();
+  const { employee, manager } = await importCompany();
   await app.signIn(employee);
   const forecast = await app
     .text(/At this pace, the data runs out on/)

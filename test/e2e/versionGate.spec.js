@@ -1,19 +1,26 @@
-import { addCompany, control, expect, test } from './fixtures.js';
+import { mirrored } from '../support/mirrored.js';
+import { control, db, expect, importCompany, test } from './fixtures.js';
 
-const setMinimum = minSupportedVersion =>
-  control('patch', {
+async function setMinimum(minSupportedVersion) {
+  await control('patch', {
     feedId: 'catalog',
     type: 'appConfig',
     id: 'app',
     fields: { minSupportedVersion },
   });
+  await mirrored(
+    db,
+    'config/app',
+    config => config.minSupportedVersion === minSupportedVersion,
+  );
+}
 
 const expectOnlyTheGate = app =>
   expect(app.page.getByRole('button')).toHaveText(['Update']);
 
 test.afterEach(async ({ app }) => {
-  await app.setAirplaneMode(false);
   await setMinimum('1.0.0');
+  await app.setAirplaneMode(false);
   await expect(app.button('Update')).toHaveCount(0);
 });
 
@@ -37,7 +44,7 @@ test('acceptance 12: below the minimum version, launch shows only the Update gat
 test('the gate closes on an open app, holds offline, and a malformed value locks nobody out', async ({
   app,
 }) => {
-  await app.signIn((await addCompany()).manager);
+  await app.signIn((await importCompany()).manager);
   await expect(app.text('Nothing to pay')).toBeVisible();
   await setMinimum('99.0.0');
   await expectOnlyTheGate(app);
@@ -46,7 +53,7 @@ test('the gate closes on an open app, holds offline, and a malformed value locks
   await app.relaunch('alinha://lines');
   await expectOnlyTheGate(app);
 
-  await app.setAirplaneMode(false);
   await setMinimum('latest');
+  await app.setAirplaneMode(false);
   await expect(app.field('Number or name')).toBeVisible();
 });

@@ -1,12 +1,7 @@
 import { connectAdmin } from '../../dev/stack/connectAdmin.js';
-import { imported } from '../support/imported.js';
+import { addImportedCompany } from '../support/mirrored.js';
 import { stackSettings } from '../support/stackSettings.js';
-import {
-  addCompany,
-  callFunction,
-  fetchPdf,
-  signInOverHttp,
-} from '../support/wire.js';
+import { callFunction, fetchPdf, signInOverHttp } from '../support/wire.js';
 
 /** For tests that go through the Functions emulator with real ID tokens. */
 export function deployedForThisFile() {
@@ -14,12 +9,11 @@ export function deployedForThisFile() {
   afterAll(close);
 
   async function importCompany(options) {
-    const logins = await addCompany(options);
+    const logins = await addImportedCompany(db, options);
     const [manager, employee] = [
       await signInOverHttp(logins.manager),
       await signInOverHttp(logins.employee),
     ];
-    await imported(db, logins.companyId);
     return { ...logins, logins, manager, employee };
   }
   return { db, importCompany };

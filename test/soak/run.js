@@ -8,7 +8,7 @@ import { fromRoot } from '../../dev/stack/root.js';
 import { DAY_MS, ORDER_PATIENCE_MS } from '../../functions/domain/index.js';
 import { readDocument } from '../../functions/firestore/documents.js';
 import { linePath } from '../../functions/lines/lineDocuments.js';
-import { imported } from '../support/imported.js';
+import { imported } from '../support/mirrored.js';
 import { NO_DIFFERENCES, reconcile } from '../support/reconcile.js';
 import { startTestStack } from '../support/startTestStack.js';
 import { signInOverHttp } from '../support/wire.js';
