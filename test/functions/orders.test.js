@@ -7,6 +7,7 @@ import {
   Refusal,
 } from '../../functions/domain/index.js';
 import { readRows } from '../../functions/firestore/documents.js';
+import { FIRST_PURCHASE, ticketFor } from '../support/orderInputs.js';
 import { NO_DIFFERENCES, reconcile } from '../support/reconcile.js';
 import { dyingDatabase, sceneForEachTest } from '../support/scene.js';
 
@@ -93,18 +94,9 @@ test('whatever the order of answers, timeouts, repeats and crashes, each order s
       'simSwap',
       { lineId, iccid: '8955993279842733244', reason: 'Lost' },
     ],
-    ['employee', 'purchase', { offerId: 'data-1gb', shownPriceCents: 1490 }],
+    ['employee', 'purchase', FIRST_PURCHASE],
     ['employee', 'purchase', { offerId: 'voice-100', shownPriceCents: 990 }],
-    [
-      'employee',
-      'ticket',
-      {
-        serviceType: 'mobile',
-        serviceRef: lineId,
-        category: 'other',
-        description: 'Nothing works here',
-      },
-    ],
+    ['employee', 'ticket', ticketFor(lineId)],
   ];
   const fault = fc.constantFrom(
     'none',

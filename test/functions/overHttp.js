@@ -1,5 +1,6 @@
 import { connectAdmin } from '../../dev/stack/connectAdmin.js';
 import { addImportedCompany } from '../support/mirrored.js';
+import { FIRST_PURCHASE, ticketFor } from '../support/orderInputs.js';
 import { stackSettings } from '../support/stackSettings.js';
 import { callFunction, fetchPdf, signInOverHttp } from '../support/wire.js';
 
@@ -52,17 +53,8 @@ export const goodRequests = billId => [
     iccid: '8955993279842733244',
     reason: 'Lost',
   }),
-  order(EMPLOYEE, 'purchase', {
-    offerId: 'data-1gb',
-    shownPriceCents: 1490,
-    lastPurchaseId: null,
-  }),
-  order(BOTH, 'ticket', {
-    serviceType: 'mobile',
-    serviceRef: 'line-1',
-    category: 'other',
-    description: 'Nothing works here',
-  }),
+  order(EMPLOYEE, 'purchase', FIRST_PURCHASE),
+  order(BOTH, 'ticket', ticketFor('line-1')),
   call(BOTH, 'lookUpOrder', { requestId: 'request-1' }),
   call(MANAGER, 'renameLine', { lineId: 'line-1', label: 'New' }),
   call(MANAGER, 'setRoamingEnd', { lineId: 'line-6', lastDay: null }),

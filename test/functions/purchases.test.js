@@ -1,15 +1,11 @@
 import { createBackend } from '../../functions/createBackend.js';
 import { DAY_MS, MINUTE_MS, sumCents } from '../../functions/domain/index.js';
 import { readDocument } from '../../functions/firestore/documents.js';
+import { FIRST_PURCHASE } from '../support/orderInputs.js';
 import { NO_DIFFERENCES, reconcile } from '../support/reconcile.js';
 import { dyingDatabase, sceneForEachTest } from '../support/scene.js';
 
 const scene = sceneForEachTest();
-const OFFER = {
-  offerId: 'data-1gb',
-  shownPriceCents: 1490,
-  lastPurchaseId: null,
-};
 const PLAN_MB = 10240;
 const HALF_A_MINUTE = 30 * 1000;
 const TEN_MINUTES = 10 * MINUTE_MS;
@@ -19,9 +15,10 @@ beforeEach(async () => {
   company = await scene.addCompany();
 });
 
-const buy = requestId => company.employee.order('purchase', OFFER, requestId);
+const buy = requestId =>
+  company.employee.order('purchase', FIRST_PURCHASE, requestId);
 const buyAfter = ({ id }) =>
-  company.employee.order('purchase', { ...OFFER, lastPurchaseId: id });
+  company.employee.order('purchase', { ...FIRST_PURCHASE, lastPurchaseId: id });
 const statuses = async () =>
   (await company.rows('purchases')).map(purchase => purchase.status);
 const allowance = async () =>
@@ -111,7 +108,7 @@ test('a crash after the carrier accepted', async () => {
   await expect(
     company.employee
       .through({ db: dyingDatabase(scene.db, 'after') })
-      .order('purchase', OFFER),
+      .order('purchase', FIRST_PURCHASE),
   ).rejects.toThrow('died');
   await scene.sweepAfter(HALF_A_MINUTE);
   await expectPurchases('active');
@@ -193,7 +190,7 @@ test('a line suspended meanwhile', async () => {
 });
 
 test('a price changed meanwhile', async () => {
-  scene.world.patch('catalog', 'packageOffer', OFFER.offerId, {
+  scene.world.patch('catalog', 'packageOffer', FIRST_PURCHASE.offerId, {
     priceCents: 1990,
   });
   const refused = await buy();
@@ -251,7 +248,7 @@ test('with no answer in 30 s it is pending, is polled every 30 s, and fails at 1
 
 test("line, amount and price come from the server's records, and the charge reaches the next bill", async () => {
   await company.employee.order('purchase', {
-    ...OFFER,
+    ...FIRST_PURCHASE,
     lineId: 'line-2',
     amount: 99999,
     priceCents: 1,
@@ -278,7 +275,7 @@ test('the allowance keeps the used part of an expired package, and the unused pa
     return allowance();
   }
   const brief = await company.employee.order('purchase', {
-    ...OFFER,
+    ...FIRST_PURCHASE,
     offerId: 'data-500',
     shownPriceCents: 790,
   });

@@ -4,16 +4,12 @@ import {
   POLL_EVERY_MS,
   RATES,
 } from '../../functions/domain/index.js';
+import { ticketFor } from '../support/orderInputs.js';
 import { NO_DIFFERENCES, reconcile } from '../support/reconcile.js';
 import { sceneForEachTest } from '../support/scene.js';
 
 const scene = sceneForEachTest();
-const MOBILE = {
-  serviceType: 'mobile',
-  serviceRef: 'line-1',
-  category: 'calls',
-  description: 'Calls drop all day',
-};
+const MOBILE = ticketFor('line-1');
 const FIXED = {
   ...MOBILE,
   serviceType: 'fixed_internet',

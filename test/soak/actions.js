@@ -1,14 +1,8 @@
 import { randomIccid } from '../../dev/samples/identifiers.js';
 import { addDays, saoPauloDay } from '../../functions/domain/index.js';
+import { ticketFor } from '../support/orderInputs.js';
 
 export const LINES_PER_COMPANY = 30;
-
-const ticketFor = serviceRef => ({
-  serviceType: 'mobile',
-  serviceRef,
-  category: 'other',
-  description: 'Something is not working',
-});
 
 /** A random request of this user, as `[function, input]`. */
 export function randomRequest(
