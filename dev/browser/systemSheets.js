@@ -1,7 +1,5 @@
 // What the phone's system would draw over the app.
-
-const element = (tag, properties) =>
-  Object.assign(document.createElement(tag), properties);
+import { element } from './public/element.js';
 
 /** Resolves with the label of the button that closed it. */
 export function showSystemSheet({ title, link, buttons }) {

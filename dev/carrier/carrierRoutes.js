@@ -10,7 +10,7 @@ const neverAnswer = () => {};
 const hangUp = response => response.socket?.destroy();
 
 /** What each fault does to a call: whether the carrier acts on it, and how it replies. */
-export const FAULTS = {
+const FAULTS = {
   none: {},
   refuse: { reason: 'overdueBill' },
   hold: { holds: true },

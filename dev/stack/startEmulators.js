@@ -10,7 +10,7 @@ const LINES_KEPT_FOR_ERRORS = 20;
 
 /** Starts Auth, Firestore and Functions, and points this process's Admin SDK at them. */
 export async function startEmulators({ ports, settings, onLine, signal }) {
-  // These stop the Admin SDK and the CLI from looking for outside hosts.
+  // Otherwise the Admin SDK looks for Google's metadata server, and the CLI for an update.
   Object.assign(process.env, {
     METADATA_SERVER_DETECTION: 'none',
     NO_UPDATE_NOTIFIER: '1',

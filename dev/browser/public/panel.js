@@ -1,3 +1,4 @@
+import { element } from './element.js';
 import { phone } from './phone.js';
 
 const { settings, samples } = window.preview;
@@ -57,8 +58,6 @@ const CONTROLS = {
 };
 
 const find = selector => document.querySelector(selector);
-const element = (tag, properties) =>
-  Object.assign(document.createElement(tag), properties);
 const say = text => find('output').replaceChildren(text);
 
 async function run([label, name, input]) {

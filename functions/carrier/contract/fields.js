@@ -23,7 +23,7 @@ export const name = z.string().min(1).max(200);
 export const note = z.string().max(4000);
 export const webUrl = z.url({ protocol: /^https$/ });
 
-export const REFUSAL_REASONS = [
+const REFUSAL_REASONS = [
   'lineNotActive',
   'lineNotSuspended',
   'lineCancelled',

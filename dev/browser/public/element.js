@@ -1,0 +1,2 @@
+export const element = (tag, properties) =>
+  Object.assign(document.createElement(tag), properties);
