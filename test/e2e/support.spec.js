@@ -190,6 +190,7 @@ test('with the carrier down a ticket still gets its number, and says that it is 
     app.text('This service already has an open ticket'),
   ).toBeVisible();
   await expect(app.field('Description')).toHaveValue('');
+  await expect(app.text('Fixed services coming soon')).toBeVisible();
   await app.look('ticket-form-already-open', { whole: true });
 });
 

@@ -78,8 +78,9 @@ export function ServiceFields(props) {
       {role === 'manager' ? (
         <ManagerChoices {...props} />
       ) : (
-        <Card>
+        <Card gap="sm">
           <FactRow label={t('services.mobile')} value={formatPhone(msisdn)} />
+          <Note text={t('common.fixedComingSoon')} />
         </Card>
       )}
       {openTicket && (
