@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../Hooks/usePhone';
+import { useSignedInAt } from '../Hooks/useSession';
 import { useWords } from '../Hooks/useWords';
 import { colors, radius } from '../theme';
 import { Button } from './Button';
@@ -7,6 +8,17 @@ import { Card } from './Card';
 import { EmptyState } from './EmptyState';
 import { Column } from './Layout';
 import { Note } from './Note';
+import { SlowCarrierNote } from './SupportContact';
+
+function Importing() {
+  const { t } = useWords();
+  return (
+    <>
+      <Note icon="cloud-download-outline" text={t('read.importing')} />
+      <SlowCarrierNote since={[useSignedInAt()]} />
+    </>
+  );
+}
 
 /** Why a read has nothing to show: it is missing, offline, failed or loading. */
 export function ReadState({ read }) {
@@ -51,10 +63,7 @@ export function ReadState({ read }) {
   }
   return (
     <Column gap="md">
-      <Note
-        icon="cloud-download-outline"
-        text={read.importing && t('read.importing')}
-      />
+      {read.importing && <Importing />}
       <Column
         gap="md"
         accessible

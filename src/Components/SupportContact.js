@@ -25,11 +25,11 @@ export function SupportContact() {
   );
 }
 
-/** Shows once any of these orders has been pending for longer than usual. */
-export function SlowOrderNote({ orders }) {
+/** Shows once the carrier has been awaited for longer than usual, `since` any of these times. */
+export function SlowCarrierNote({ since }) {
   const { t } = useWords();
   const now = useNow();
-  if (!orders.some(order => order && isTakingLong(order.createdAt, now))) {
+  if (!since.some(time => time && isTakingLong(time, now))) {
     return null;
   }
   return (

@@ -1,3 +1,4 @@
+import { isoTime } from '@alinha/functions/domain';
 import { useCallback } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { linkFollowed } from '../Redux/slices/phoneSlice';
@@ -23,6 +24,9 @@ export function useSession() {
     signOut: () => dispatch(signedOut()),
   };
 }
+
+export const useSignedInAt = () =>
+  isoTime(useSelector(state => state.session.signedInAt));
 
 export function useSignIn() {
   const dispatch = useDispatch();

@@ -52,17 +52,23 @@ test('the form names each fault, keeps what was typed, and can show the password
   await expect(app.button('Active lines: 4')).toBeVisible();
 });
 
-test('until the first import ends, no screen claims to be empty', async ({
+test('until the first import ends, no screen claims to be empty, and a long wait offers support', async ({
   app,
 }) => {
   const company = await addCompany({ billCount: 1 });
   await control('setDown', { down: true, only: 'readCharges' });
+  await app.page.clock.install();
   await app.signIn(company.manager, 'alinha://bills');
   await expect(
     app.text("We are bringing in your company's data"),
   ).toBeVisible();
   await expect(app.text('No bills yet')).toHaveCount(0);
+  await expect(app.button(/Call support/)).toHaveCount(0);
   await app.look('importing');
+
+  await app.page.clock.fastForward('11:00');
+  await expect(app.button(/Call support/)).toBeVisible();
+  await app.look('importing-slowly');
 
   // The emulator does not retry a failed trigger, so a new change has to prompt the next try.
   await control('clearFaults');

@@ -6,7 +6,7 @@ import { Note } from '../../Components/Note';
 import { ReadState } from '../../Components/ReadState';
 import { ActionRow } from '../../Components/Rows';
 import { Screen } from '../../Components/Screen';
-import { SlowOrderNote } from '../../Components/SupportContact';
+import { SlowCarrierNote } from '../../Components/SupportContact';
 import { Heading, Text } from '../../Components/Text';
 import { UsageCard } from '../../Components/UsageCard';
 import { SCREEN_ICONS } from '../../Constants/tabs';
@@ -30,8 +30,10 @@ function Overview({ line, ...usage }) {
           text={line.status === 'cancelled' && explain('lineCancelled')}
         />
       </LineIdentity>
-      <SlowOrderNote
-        orders={[line.pending.status, line.pending.roaming, line.pending.sim]}
+      <SlowCarrierNote
+        since={['status', 'roaming', 'sim'].map(
+          slot => line.pending[slot]?.createdAt,
+        )}
       />
       <RoamingCard line={line} />
       <UsageCard line={line} {...usage}>
