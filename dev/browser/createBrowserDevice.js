@@ -2,6 +2,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { version } from '../../package.json';
 import { createStorage } from '../../src/Device/storage.js';
 import { createBrowserFiles } from './createBrowserFiles.js';
+import { followTextSize } from './followTextSize.js';
 import { phone } from './public/phone.js';
 import {
   clearSystemNotices,
@@ -18,6 +19,7 @@ export const createBrowserDevice = () => ({
   authPersistence: browserLocalPersistence,
   files: createBrowserFiles(),
   clipboard: { copy: text => navigator.clipboard.writeText(text) },
+  textScale: { onChange: followTextSize },
 
   // Not navigator.onLine, which is false on a machine that has only loopback.
   network: {

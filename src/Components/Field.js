@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, radius, spacing, typography } from '../theme';
+import { colors, maxTextScale, radius, spacing, typography } from '../theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Caption, Text } from './Text';
@@ -70,6 +70,7 @@ export function Field({
 export function BareInput({ style, ...props }) {
   return (
     <TextInput
+      maxFontSizeMultiplier={maxTextScale.input}
       placeholderTextColor={colors.secondary}
       style={[styles.input, style]}
       {...props}

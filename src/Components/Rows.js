@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsOnline } from '../Hooks/usePhone';
+import { useHasLargeText, useIsOnline } from '../Hooks/usePhone';
 import { colors, radius, spacing } from '../theme';
 import { Icon, IconCircle, Spinner } from './Icon';
 import { Column, Row } from './Layout';
@@ -17,6 +17,7 @@ export function ActionRow({
   trailing = <Icon name="chevron-right" />,
   ...props
 }) {
+  const hasLargeText = useHasLargeText();
   const isCutOff = !useIsOnline() && needsNetwork;
   return (
     <Touchable
@@ -25,7 +26,7 @@ export function ActionRow({
       {...props}
     >
       <Row style={styles.row}>
-        <IconCircle name={icon} tone={tone} />
+        {!hasLargeText && <IconCircle name={icon} tone={tone} />}
         <Column fill>
           <Text variant="label">{label}</Text>
           {Boolean(detail) && <Caption>{detail}</Caption>}

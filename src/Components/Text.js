@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { colors, typography } from '../theme';
+import { colors, maxTextScale, typography } from '../theme';
 
 export function Text({
   variant = 'body',
@@ -11,6 +11,7 @@ export function Text({
 }) {
   return (
     <NativeText
+      maxFontSizeMultiplier={maxTextScale[variant]}
       style={[
         variants[variant],
         inks[color],

@@ -23,11 +23,11 @@ function UsageBar({ kind, used, allowance }) {
 
   return (
     <Column gap="sm">
-      <Row>
-        <Icon name={ICONS[kind]} size={20} color="primary" />
-        <Text variant="strong" fill>
-          {t(`usage.${kind}`)}
-        </Text>
+      <Row spread wrap>
+        <Row>
+          <Icon name={ICONS[kind]} size={20} color="primary" />
+          <Text variant="strong">{t(`usage.${kind}`)}</Text>
+        </Row>
         <Chip
           tone={CHIP_TONES[level]}
           text={t('usage.percentUsed', { percent: Math.floor(percent) })}

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@alinha/functions/domain';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { getReactNativePersistence } from 'firebase/auth';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Dimensions, Linking, Platform } from 'react-native';
 import { getVersion } from 'react-native-device-info';
 import { getLocales } from 'react-native-localize';
 import { createBiometrics } from './biometrics';
@@ -38,6 +38,15 @@ export const createDevice = () => ({
         'change',
         state => state !== 'inactive' && handler(state === 'active'),
       ),
+  },
+
+  textScale: {
+    onChange(handler) {
+      handler(Dimensions.get('window').fontScale);
+      Dimensions.addEventListener('change', ({ window }) =>
+        handler(window.fontScale),
+      );
+    },
   },
 
   links: {

@@ -4,6 +4,10 @@ import { useServices } from './useServices';
 
 export const useIsOnline = () => useSelector(state => state.phone.isOnline);
 
+/** Whether the phone's text is too large for things to stand side by side. */
+export const useHasLargeText = () =>
+  useSelector(state => state.phone.textScale > 1.2);
+
 /** The time, renewed every half minute. */
 export const useNow = () => useSelector(state => state.phone.now);
 

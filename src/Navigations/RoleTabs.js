@@ -42,6 +42,7 @@ export function RoleTabs() {
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
+        tabBarAllowFontScaling: false,
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + insets.bottom }],
       })}
     >

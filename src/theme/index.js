@@ -1,3 +1,3 @@
 export { colors, tones } from './colors';
 export { radius, shadow, spacing, TOUCH_TARGET } from './metrics';
-export { fonts, typography } from './typography';
+export { maxTextScale, typography } from './typography';

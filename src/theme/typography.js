@@ -1,5 +1,5 @@
 // Chosen by family, never by fontWeight, which Android would fake.
-export const fonts = {
+const fonts = {
   regular: 'Poppins-Regular',
   semiBold: 'Poppins-SemiBold',
   bold: 'Poppins-Bold',
@@ -22,4 +22,17 @@ export const typography = {
   caption: style(fonts.regular, 12, 18),
   // Five Portuguese tab names must fit 320 points.
   tab: style(fonts.regular, 11, 16),
+};
+
+/** How far each follows the phone's text size. The larger stop sooner, so that an amount fits on one line. */
+export const maxTextScale = {
+  title: 1.4,
+  heading: 1.5,
+  strong: 1.7,
+  input: 1.7,
+  label: 2,
+  body: 2,
+  tag: 2,
+  caption: 2,
+  tab: 1,
 };

@@ -55,6 +55,7 @@ export async function launchStore(storage) {
     language: () => 'en',
     network: spies('onChange'),
     foreground: spies('onChange'),
+    textScale: spies('onChange'),
     links: spies('onOpen'),
     files: spies('remove'),
     notices: spies('onPress', 'clear', 'show', 'requestPermission'),

@@ -5,7 +5,7 @@ import { driveApp } from '../support/driveApp.js';
 import { addImportedCompany } from '../support/mirrored.js';
 import { stackSettings } from '../support/stackSettings.js';
 import { control } from '../support/wire.js';
-import { look } from './look.js';
+import { expectWholeWords, look } from './look.js';
 
 export { control, expect };
 
@@ -16,9 +16,11 @@ export const importCompany = options => addImportedCompany(db, options);
 async function lendApp(page, provide) {
   const errors = [];
   page.on('pageerror', error => errors.push(error.stack));
+  const app = driveApp(page);
   await provide({
-    ...driveApp(page),
-    look: (name, options) => look(page, name, options),
+    ...app,
+    look: (name, options) => look(app, name, options),
+    expectWholeWords: () => expectWholeWords(page),
   });
   await control('clearFaults');
   expect(errors).toEqual([]);

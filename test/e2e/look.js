@@ -1,12 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { fromRoot } from '../../dev/stack/root.js';
-import { PHONE } from '../support/chromium.js';
+import { findBrokenWords } from './findBrokenWords.js';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const SIZES = [
-  { width: 320, height: 640 },
-  { width: 430, height: 860 },
+  { size: '320', width: 320, height: 640 },
+  { size: '430', width: 430, height: 860 },
+  { size: 'large-text', width: 360, height: 740, largeText: true },
 ];
 
 /** Waits until fonts have loaded and nothing has moved for a few frames. */
@@ -54,13 +55,21 @@ const hiddenHeight = page =>
     ),
   );
 
-async function capture(page, name, whole) {
+export async function expectWholeWords(page, where) {
+  await settle(page);
+  expect.soft(await findBrokenWords(page), where).toEqual([]);
+}
+
+async function capture({ page, setPhone }, name, whole) {
+  const viewport = page.viewportSize();
   const chosen = await page.evaluate(
     () => window.services.store.getState().preferences.language,
   );
   for (const language of ['en', 'pt-BR']) {
     await chooseLanguage(page, language);
-    for (const { width, height } of SIZES) {
+    for (const { size, width, height, largeText } of SIZES) {
+      const title = `${name}.${language}.${size}`;
+      await setPhone('largeText', Boolean(largeText));
       await page.setViewportSize({ width, height });
       await settle(page);
       if (whole) {
@@ -68,25 +77,25 @@ async function capture(page, name, whole) {
           width,
           height: Math.min(2000, height + (await hiddenHeight(page))),
         });
-        await settle(page);
       }
+      await expectWholeWords(page, title);
       // A notice is the system's, and keeps the language in which it was posted.
       await page.screenshot({
         style: '.notice { display: none }',
-        path: fromRoot(
-          `test-results/screenshots/${name}.${language}.${width}.png`,
-        ),
+        path: fromRoot(`test-results/screenshots/${title}.png`),
       });
     }
   }
   await chooseLanguage(page, chosen);
-  await page.setViewportSize(PHONE.viewport);
+  await setPhone('largeText', false);
+  await page.setViewportSize(viewport);
   await settle(page);
 }
 
-/** Checks the screen with axe, and under `npm run screenshots` captures it; `whole` includes what scrolls. */
-export async function look(page, name, { whole = false } = {}) {
-  await settle(page);
+/** Checks the screen's words and access, and under `npm run screenshots` captures it; `whole` includes what scrolls. */
+export async function look(app, name, { whole = false } = {}) {
+  const { page } = app;
+  await expectWholeWords(page, name);
   const { violations } = await new AxeBuilder({ page })
     .withTags(WCAG_AA)
     .setLegacyMode()
@@ -96,6 +105,6 @@ export async function look(page, name, { whole = false } = {}) {
   );
   expect.soft(found, `WCAG AA on ${name}`).toEqual([]);
   if (process.env.SCREENSHOTS) {
-    await capture(page, name, whole);
+    await capture(app, name, whole);
   }
 }

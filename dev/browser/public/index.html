@@ -17,6 +17,7 @@
       <h2>The phone</h2>
       <label><input type="checkbox" name="offline" /> Airplane mode</label>
       <label><input type="checkbox" name="sensor" /> Biometric sensor</label>
+      <label><input type="checkbox" name="largeText" /> Large text</label>
       <label
         ><input type="checkbox" name="noticesRefused" /> Refuse notices</label
       >

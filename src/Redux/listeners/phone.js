@@ -1,9 +1,13 @@
 import { ASLEEP_AFTER_MS, TICK_MS } from '../../Constants/clock';
 import { clockTicked, launched } from '../events';
-import { foregroundChanged, networkChanged } from '../slices/phoneSlice';
+import {
+  foregroundChanged,
+  networkChanged,
+  textScaleChanged,
+} from '../slices/phoneSlice';
 import { configReceived, languageChosen } from '../slices/preferencesSlice';
 
-/** Follows the phone: its clock, network, language, and whether the app is in front. */
+/** Follows the phone: its clock, network, language, text size, and whether the app is in front. */
 export function listenForPhone(startListening, { api, device, i18n }) {
   const applyLanguage = state =>
     i18n.changeLanguage(state.preferences.language ?? device.language());
@@ -44,6 +48,7 @@ export function listenForPhone(startListening, { api, device, i18n }) {
         tick({ hasWoken: isForeground });
         applyLanguage(getState());
       });
+      device.textScale.onChange(scale => dispatch(textScaleChanged(scale)));
       api.watchConfig({ onData: config => dispatch(configReceived(config)) });
     },
   });

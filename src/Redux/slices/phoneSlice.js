@@ -15,12 +15,14 @@ export const phoneSlice = createSlice({
     now: null,
     isOnline: true,
     isForeground: true,
+    textScale: 1,
     link: null,
     toast: null,
   },
   reducers: {
     networkChanged: setting('isOnline'),
     foregroundChanged: setting('isForeground'),
+    textScaleChanged: setting('textScale'),
     linkOpened: setting('link'),
     linkFollowed: state => ({ ...state, link: null }),
     toasted: setting('toast'),
@@ -35,6 +37,7 @@ export const phoneSlice = createSlice({
 export const {
   networkChanged,
   foregroundChanged,
+  textScaleChanged,
   linkOpened,
   linkFollowed,
   toasted,

@@ -9,6 +9,7 @@ import { List } from '../../Components/List';
 import { Screen } from '../../Components/Screen';
 import { Caption, Text } from '../../Components/Text';
 import { useOpenScreen } from '../../Hooks/useOpenScreen';
+import { useHasLargeText } from '../../Hooks/usePhone';
 import { useSession } from '../../Hooks/useSession';
 import { useWords } from '../../Hooks/useWords';
 
@@ -18,18 +19,25 @@ const managersFirst = (a, b) =>
 function MembershipList({ onStay }) {
   const { t } = useWords();
   const { user, membership, chooseMembership } = useSession();
+  const hasLargeText = useHasLargeText();
 
   const renderItem = ({ item: { id, role, companyName, cnpj, msisdn } }) => (
     <Card
       onPress={() => (id === membership?.id ? onStay() : chooseMembership(id))}
     >
       <Row gap="md">
-        <IconCircle name={msisdn ? 'cellphone' : 'domain'} size={48} />
+        {!hasLargeText && (
+          <IconCircle name={msisdn ? 'cellphone' : 'domain'} size={48} />
+        )}
         <Column fill gap="xs">
           <Text variant="strong">
             {msisdn ? formatPhone(msisdn) : companyName}
           </Text>
-          <Caption>{msisdn ? companyName : `CNPJ ${maskCnpj(cnpj)}`}</Caption>
+          <Caption>
+            {msisdn
+              ? companyName
+              : ['CNPJ', maskCnpj(cnpj)].join(hasLargeText ? '\n' : ' ')}
+          </Caption>
           <Row wrap>
             <Chip tone="primary" text={t(`roles.${role}`)} />
             {id === membership?.id && (

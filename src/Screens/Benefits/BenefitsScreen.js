@@ -7,12 +7,14 @@ import { Screen } from '../../Components/Screen';
 import { SCREEN_ICONS } from '../../Constants/tabs';
 import { useBenefits } from '../../Hooks/useBenefits';
 import { useOpenScreen } from '../../Hooks/useOpenScreen';
+import { useHasLargeText } from '../../Hooks/usePhone';
 import { useWords } from '../../Hooks/useWords';
 import { OfferFace } from './OfferFace';
 
 export function BenefitsScreen() {
   const { t } = useWords();
   const open = useOpenScreen();
+  const columns = useHasLargeText() ? 1 : 2;
 
   const renderOffer = ({ item }) => (
     <View style={[styles.cell, styles.fill]}>
@@ -31,7 +33,8 @@ export function BenefitsScreen() {
     <Screen title={t('screens.Benefits')} read={useBenefits()}>
       {offers => (
         <List
-          numColumns={2}
+          key={columns}
+          numColumns={columns}
           data={offers}
           renderItem={renderOffer}
           ItemSeparatorComponent={null}

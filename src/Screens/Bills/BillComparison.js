@@ -1,7 +1,8 @@
 import { formatMoney, formatPhone } from '@alinha/functions/domain';
 import { Card } from '../../Components/Card';
 import { IconCircle } from '../../Components/Icon';
-import { Column, Divider, Row } from '../../Components/Layout';
+import { Divider, Row } from '../../Components/Layout';
+import { PairRow } from '../../Components/PairRow';
 import { Caption, Heading, Text } from '../../Components/Text';
 import { Touchable } from '../../Components/Touchable';
 import { useBillComparison } from '../../Hooks/useBills';
@@ -46,14 +47,17 @@ export function BillComparison({ bill }) {
         </Text>
       </Row>
       {causes.map(({ cause, amountCents, lineCount }) => (
-        <Row key={cause} testID="cause">
-          <Text color="secondary" fill>
+        <PairRow
+          key={cause}
+          testID="cause"
+          trailing={<Change cents={amountCents} />}
+        >
+          <Text color="secondary">
             {t(`comparison.causes.${cause}`, {
               lines: format.number(lineCount ?? 0),
             })}
           </Text>
-          <Change cents={amountCents} />
-        </Row>
+        </PairRow>
       ))}
       {movers.length > 0 && (
         <>
@@ -67,13 +71,10 @@ export function BillComparison({ bill }) {
           testID="mover"
           onPress={() => open('LineDetail', { lineId: line.id })}
         >
-          <Row>
-            <Column fill>
-              <Text>{formatPhone(line.msisdn)}</Text>
-              <Caption>{line.holderLabel}</Caption>
-            </Column>
-            <Change cents={amountCents} />
-          </Row>
+          <PairRow trailing={<Change cents={amountCents} />}>
+            <Text>{formatPhone(line.msisdn)}</Text>
+            <Caption>{line.holderLabel}</Caption>
+          </PairRow>
         </Touchable>
       ))}
     </Card>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { StatusChip } from '../../Components/Chip';
 import { Icon } from '../../Components/Icon';
 import { Column, Row } from '../../Components/Layout';
+import { PairRow } from '../../Components/PairRow';
 import { Caption, Text } from '../../Components/Text';
 import { Touchable } from '../../Components/Touchable';
 import { useOpenScreen } from '../../Hooks/useOpenScreen';
@@ -12,15 +13,16 @@ import { colors, radius, spacing } from '../../theme';
 export function ChargeHeading({ row: { line, amountCents } }) {
   const { t } = useWords();
   return (
-    <Row testID="charge-group" style={styles.heading}>
-      <Column fill>
-        <Text variant="label">
-          {line ? formatPhone(line.msisdn) : t('bills.accountCharges')}
-        </Text>
-        {Boolean(line?.holderLabel) && <Caption>{line.holderLabel}</Caption>}
-      </Column>
-      <Text variant="label">{formatMoney(amountCents)}</Text>
-    </Row>
+    <PairRow
+      testID="charge-group"
+      style={styles.heading}
+      trailing={<Text variant="label">{formatMoney(amountCents)}</Text>}
+    >
+      <Text variant="label">
+        {line ? formatPhone(line.msisdn) : t('bills.accountCharges')}
+      </Text>
+      {Boolean(line?.holderLabel) && <Caption>{line.holderLabel}</Caption>}
+    </PairRow>
   );
 }
 
@@ -49,20 +51,23 @@ export function ChargeRow({ bill, charge, ticket, findLine, isLast }) {
 
   const content = (
     <Column gap="xs" style={styles.content}>
-      <Row>
-        <Column fill>
-          <Text>{charge.description}</Text>
-          {isCredit && <Caption color="success">{t('bills.credit')}</Caption>}
-        </Column>
-        <Text color={isCredit ? 'success' : 'text'}>{amount}</Text>
-        {charge.lineId && (
-          <Icon
-            name={ticket ? 'chevron-right' : 'help-circle-outline'}
-            size={18}
-            color="primary"
-          />
-        )}
-      </Row>
+      <PairRow
+        trailing={
+          <>
+            <Text color={isCredit ? 'success' : 'text'}>{amount}</Text>
+            {charge.lineId && (
+              <Icon
+                name={ticket ? 'chevron-right' : 'help-circle-outline'}
+                size={18}
+                color="primary"
+              />
+            )}
+          </>
+        }
+      >
+        <Text>{charge.description}</Text>
+        {isCredit && <Caption color="success">{t('bills.credit')}</Caption>}
+      </PairRow>
       {ticket && (
         <Row wrap>
           <Caption>

@@ -4,6 +4,7 @@ import { IconCircle } from '../../Components/Icon';
 import { Row } from '../../Components/Layout';
 import { Caption, Text } from '../../Components/Text';
 import { useOpenScreen } from '../../Hooks/useOpenScreen';
+import { useHasLargeText } from '../../Hooks/usePhone';
 import { useWords } from '../../Hooks/useWords';
 
 const FIGURES = [
@@ -26,6 +27,7 @@ const FIGURES = [
 export function Figures({ lineCounts, openTickets }) {
   const { t, format } = useWords();
   const open = useOpenScreen();
+  const hasLargeText = useHasLargeText();
   const counts = { ...lineCounts, open: openTickets };
 
   return (
@@ -39,7 +41,7 @@ export function Figures({ lineCounts, openTickets }) {
             gap="sm"
             aria-label={`${label}: ${count}`}
             onPress={() => open(screen, { filter })}
-            style={styles.figure}
+            style={[styles.figure, hasLargeText && styles.wide]}
           >
             <Row wrap>
               <IconCircle name={icon} tone={tone} size={48} />
@@ -58,4 +60,5 @@ export function Figures({ lineCounts, openTickets }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   figure: { flexGrow: 1, flexBasis: '40%', padding: 12 },
+  wide: { flexBasis: '100%' },
 });

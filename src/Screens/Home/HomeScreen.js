@@ -4,6 +4,7 @@ import { Text } from '../../Components/Text';
 import { Touchable } from '../../Components/Touchable';
 import { useMembership } from '../../Hooks/useMembership';
 import { useOpenScreen } from '../../Hooks/useOpenScreen';
+import { useHasLargeText } from '../../Hooks/usePhone';
 import { useSession } from '../../Hooks/useSession';
 import { useWords } from '../../Hooks/useWords';
 import { colors, radius } from '../../theme';
@@ -13,6 +14,7 @@ import { ManagerHome } from './ManagerHome';
 function HomeHeader() {
   const { t } = useWords();
   const open = useOpenScreen();
+  const hasLargeText = useHasLargeText();
   const [firstName, ...otherNames] = useSession().user.name.trim().split(/\s+/);
   const initials = [firstName, ...otherNames.slice(-1)]
     .map(([letter]) => letter)
@@ -23,7 +25,7 @@ function HomeHeader() {
       <Touchable
         aria-label={t('screens.More')}
         onPress={() => open('More')}
-        style={styles.avatar}
+        style={[styles.avatar, hasLargeText && styles.large]}
       >
         <Text variant="label" color="primary" centered>
           {initials.toUpperCase()}
@@ -41,4 +43,5 @@ export function HomeScreen() {
 
 const styles = StyleSheet.create({
   avatar: { borderRadius: radius.pill, backgroundColor: colors.card },
+  large: { minWidth: 64, minHeight: 64 },
 });

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../Components/Button';
 import { Card } from '../../Components/Card';
 import { Chip } from '../../Components/Chip';
-import { Column, Row } from '../../Components/Layout';
+import { Row } from '../../Components/Layout';
+import { PairRow } from '../../Components/PairRow';
 import { Caption, Text } from '../../Components/Text';
 import { useWords } from '../../Hooks/useWords';
 import { colors, radius } from '../../theme';
@@ -17,24 +18,25 @@ export function OfferCard({ offer, coversGap, disabled, onBuy }) {
           <Chip tone="success" text={t('packages.coversGap')} />
         </Row>
       )}
-      <Row>
-        <Column fill>
-          <Text variant="label">{offer.name}</Text>
-          <Caption>
-            {format[offer.kind](offer.amount)} ·{' '}
-            {t('packages.days', { count: offer.validityDays })}
-          </Caption>
-          <Text variant="heading">{formatMoney(offer.priceCents)}</Text>
-        </Column>
-        <Button
-          variant={coversGap ? 'action' : 'secondary'}
-          title={t('packages.buy')}
-          aria-label={`${t('packages.buy')} ${offer.name}`}
-          needsNetwork
-          disabled={disabled}
-          onPress={onBuy}
-        />
-      </Row>
+      <PairRow
+        trailing={
+          <Button
+            variant={coversGap ? 'action' : 'secondary'}
+            title={t('packages.buy')}
+            aria-label={`${t('packages.buy')} ${offer.name}`}
+            needsNetwork
+            disabled={disabled}
+            onPress={onBuy}
+          />
+        }
+      >
+        <Text variant="label">{offer.name}</Text>
+        <Caption>
+          {format[offer.kind](offer.amount)} ·{' '}
+          {t('packages.days', { count: offer.validityDays })}
+        </Caption>
+        <Text variant="heading">{formatMoney(offer.priceCents)}</Text>
+      </PairRow>
     </Card>
   );
 }

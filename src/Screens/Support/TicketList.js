@@ -30,6 +30,7 @@ export function TicketList() {
       >
         {!isSearching && (
           <ChoiceChips
+            scrolls
             label={t('common.filter')}
             options={FILTERS}
             labelOf={name => t(`support.filters.${name}`)}

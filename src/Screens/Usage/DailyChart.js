@@ -6,12 +6,15 @@ import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { Card } from '../../Components/Card';
 import { Column, Row } from '../../Components/Layout';
 import { Caption, Heading, Text } from '../../Components/Text';
+import { useHasLargeText } from '../../Hooks/usePhone';
 import { useWords } from '../../Hooks/useWords';
 import { colors, typography } from '../../theme';
 import { AXIS_STEPS, axisStep, dailySeries } from './dailySeries';
 
 const HEIGHT = 150;
 const AXIS_WIDTH = 58;
+// The axis keeps its size when the text is large; the sentence under the chart grows.
+const AXIS_LABEL = { ...typography.caption, color: colors.secondary };
 const EDGE = 8;
 const FIELDS = { data: 'dataMb', voice: 'voiceMin' };
 
@@ -20,8 +23,10 @@ function Plot({ series, peak, kind, width }) {
   const step = axisStep(peak, kind);
   const isOneDay = series.length === 1;
   const plotWidth = width - AXIS_WIDTH;
-  const middle =
-    series.length > 8 ? [series[Math.floor((series.length - 1) / 2)]] : [];
+  const hasRoomForMiddle = !useHasLargeText() && series.length > 8;
+  const middle = hasRoomForMiddle
+    ? [series[Math.floor((series.length - 1) / 2)]]
+    : [];
   const labelled = new Set([series[0], ...middle, series[series.length - 1]]);
 
   return (
@@ -41,7 +46,8 @@ function Plot({ series, peak, kind, width }) {
           index === 0 ? '0' : format[kind](step * index),
         )}
         yAxisLabelWidth={AXIS_WIDTH}
-        yAxisTextStyle={styles.axisLabel}
+        yAxisTextStyle={AXIS_LABEL}
+        allowFontScaling={false}
         yAxisThickness={0}
         xAxisLabelsHeight={0}
         xAxisColor={colors.outline}
@@ -112,7 +118,6 @@ export function DailyChart({ title, kind, days, cycle }) {
 
 const styles = StyleSheet.create({
   plot: { minHeight: HEIGHT + 40, overflow: 'hidden' },
-  axisLabel: { ...typography.caption, color: colors.secondary },
   dates: { marginLeft: AXIS_WIDTH },
   oneDate: { justifyContent: 'center' },
 });

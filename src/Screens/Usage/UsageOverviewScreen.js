@@ -1,8 +1,8 @@
 import { formatPhone } from '@alinha/functions/domain';
 import { Card } from '../../Components/Card';
 import { Icon } from '../../Components/Icon';
-import { Column, Row } from '../../Components/Layout';
 import { Page } from '../../Components/Page';
+import { PairRow } from '../../Components/PairRow';
 import { Screen } from '../../Components/Screen';
 import { Caption, Heading, Text } from '../../Components/Text';
 import { Touchable } from '../../Components/Touchable';
@@ -36,16 +36,19 @@ export function UsageOverviewScreen() {
                   disabled={!msisdn}
                   onPress={() => open('LineDetail', { lineId })}
                 >
-                  <Row>
-                    <Column fill>
-                      <Text>
-                        {msisdn ? formatPhone(msisdn) : t('usage.removedLine')}
-                      </Text>
-                      <Caption>{holderLabel}</Caption>
-                    </Column>
-                    <Text variant="label">{format.data(dataMb)}</Text>
-                    <Icon name="chevron-right" />
-                  </Row>
+                  <PairRow
+                    trailing={
+                      <>
+                        <Text variant="label">{format.data(dataMb)}</Text>
+                        <Icon name="chevron-right" />
+                      </>
+                    }
+                  >
+                    <Text>
+                      {msisdn ? formatPhone(msisdn) : t('usage.removedLine')}
+                    </Text>
+                    <Caption>{holderLabel}</Caption>
+                  </PairRow>
                 </Touchable>
               ))}
             </Card>

@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { AppState, Linking } from 'react-native';
+import { AppState, Dimensions, Linking } from 'react-native';
 import EncryptedStorage from 'react-native-encrypted-storage';
 import { getLocales } from 'react-native-localize';
 import { createDevice } from '../../../src/Device/createDevice';
@@ -52,6 +52,16 @@ test('keeps the sign-in encrypted, apart from the saved copies', async () => {
 test('copies text', async () => {
   await device.clipboard.copy('84670000');
   expect(Clipboard.setString).toHaveBeenCalledWith('84670000');
+});
+
+test('tells the text size, and each change of it', () => {
+  const setScale = fontScale =>
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+  const handler = jest.fn();
+  setScale(1.15);
+  device.textScale.onChange(handler);
+  setScale(1.8);
+  expect(handler.mock.calls.flat()).toEqual([1.15, 1.8]);
 });
 
 test('a system prompt over the app is not a move to the background', () => {
