@@ -1,5 +1,6 @@
 import { expect, test as base } from '@playwright/test';
 import { connectAdmin } from '../../dev/stack/connectAdmin.js';
+import { hashedId } from '../../functions/firestore/hashedId.js';
 import { PHONE } from '../support/chromium.js';
 import { driveApp } from '../support/driveApp.js';
 import { addImportedCompany } from '../support/mirrored.js';
@@ -11,7 +12,15 @@ export { control, expect };
 
 export const { db } = connectAdmin(stackSettings().projectId);
 
-export const importCompany = options => addImportedCompany(db, options);
+const companyCounts = {};
+
+/** A company's id is its seed, so a test gets the same ones on every run. */
+export function importCompany(options) {
+  const { testId } = base.info();
+  companyCounts[testId] = (companyCounts[testId] ?? 0) + 1;
+  const id = `c${hashedId(`${testId} ${companyCounts[testId]}`).slice(0, 8)}`;
+  return addImportedCompany(db, { id, ...options });
+}
 
 async function lendApp(page, provide) {
   const errors = [];
