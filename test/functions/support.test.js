@@ -9,7 +9,7 @@ import { NO_DIFFERENCES, reconcile } from '../support/reconcile.js';
 import { sceneForEachTest } from '../support/scene.js';
 
 const scene = sceneForEachTest();
-const MOBILE = ticketFor('line-1');
+const MOBILE = { ...ticketFor('line-1'), category: 'calls' };
 const FIXED = {
   ...MOBILE,
   serviceType: 'fixed_internet',
