@@ -1,4 +1,4 @@
-import { HOUR_MS, purchaseStatus } from '@alinha/functions/domain';
+import { HOUR_MS, orderIdOf, purchaseStatus } from '@alinha/functions/domain';
 import { useMembership } from './useMembership';
 import { useOrder } from './useOrder';
 import { usePagedRead } from './usePagedRead';
@@ -22,7 +22,7 @@ export const usePackages = () =>
     (purchases, offers, own) => ({ purchases, offers, ...own }),
   );
 
-function progressOf({ phase, intent, error }, latest, now) {
+function progressOf({ phase, intent, error }, latest, { userId, now }) {
   if (error) {
     return { step: 'failed', error };
   }
@@ -30,7 +30,8 @@ function progressOf({ phase, intent, error }, latest, now) {
     return { step: 'checking' };
   }
   // Until the list has this order, its newest entry is an earlier purchase.
-  const isListBehind = intent && !latest?.id.endsWith(intent.requestId);
+  const isListBehind =
+    intent && latest?.id !== orderIdOf(userId, intent.requestId);
   if (phase === 'sending' || isListBehind) {
     return { step: 'sending' };
   }
@@ -43,10 +44,12 @@ function progressOf({ phase, intent, error }, latest, now) {
 
 /** Buys, and tells how the latest purchase stands. */
 export function usePurchase(line, latest) {
+  const { userId } = useMembership();
+  const now = useNow();
   const order = useOrder(({ kind }) => kind === 'purchase');
 
   return {
-    progress: progressOf(order, latest, useNow()),
+    progress: progressOf(order, latest, { userId, now }),
     isUnsettled: Boolean(order.intent || line.pending.purchase),
     buy: offer =>
       order.place('purchase', {

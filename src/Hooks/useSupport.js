@@ -1,7 +1,7 @@
 import {
   cleanCode,
   digitsOf,
-  saoPauloDay,
+  isPastLastDay,
   sortVisits,
 } from '@alinha/functions/domain';
 import { useEffect } from 'react';
@@ -41,7 +41,7 @@ export function useVisits() {
   const ended = usePagedRead('endedVisits');
   // Past visits that the carrier never closed must not crowd out the upcoming ones.
   useEffect(() => {
-    if (scheduled.data?.every(visit => visit.date < saoPauloDay(now))) {
+    if (scheduled.data?.every(visit => isPastLastDay(visit.date, now))) {
       scheduled.loadMore();
     }
   });

@@ -3,9 +3,9 @@ import { connectAdmin } from '../../dev/stack/connectAdmin.js';
 import { hashedId } from '../../functions/firestore/hashedId.js';
 import { PHONE } from '../support/chromium.js';
 import { driveApp } from '../support/driveApp.js';
-import { addImportedCompany } from '../support/mirrored.js';
+import { imported } from '../support/mirrored.js';
 import { stackSettings } from '../support/stackSettings.js';
-import { control } from '../support/wire.js';
+import { addCompany, control, signInOverHttp } from '../support/wire.js';
 import { expectWholeWords, look } from './look.js';
 
 export { control, expect };
@@ -14,12 +14,16 @@ export const { db } = connectAdmin(stackSettings().projectId);
 
 const companyCounts = {};
 
-/** A company's id is its seed, so a test gets the same ones on every run. */
-export function importCompany(options) {
+/** A new company at the carrier, brought into Firestore by its manager's first sign-in. */
+export async function importCompany(options) {
+  // Its id is its seed, so a test gets the same companies on every run.
   const { testId } = base.info();
   companyCounts[testId] = (companyCounts[testId] ?? 0) + 1;
   const id = `c${hashedId(`${testId} ${companyCounts[testId]}`).slice(0, 8)}`;
-  return addImportedCompany(db, { id, ...options });
+  const company = await addCompany({ id, ...options });
+  await signInOverHttp(company.manager);
+  await imported(db, company.companyId);
+  return company;
 }
 
 async function lendApp(page, provide) {

@@ -71,8 +71,8 @@ async function capture({ page, setPhone }, name, whole) {
       const title = `${name}.${language}.${size}`;
       await setPhone('largeText', Boolean(largeText));
       await page.setViewportSize({ width, height });
-      await settle(page);
       if (whole) {
+        await settle(page);
         await page.setViewportSize({
           width,
           height: Math.min(2000, height + (await hiddenHeight(page))),

@@ -1,8 +1,13 @@
 import { connectAdmin } from '../../dev/stack/connectAdmin.js';
-import { addImportedCompany } from '../support/mirrored.js';
+import { imported } from '../support/mirrored.js';
 import { FIRST_PURCHASE, ticketFor } from '../support/orderInputs.js';
 import { stackSettings } from '../support/stackSettings.js';
-import { callFunction, fetchPdf, signInOverHttp } from '../support/wire.js';
+import {
+  addCompany,
+  callFunction,
+  fetchPdf,
+  signInOverHttp,
+} from '../support/wire.js';
 
 /** For tests that go through the Functions emulator with real ID tokens. */
 export function deployedForThisFile() {
@@ -10,11 +15,12 @@ export function deployedForThisFile() {
   afterAll(close);
 
   async function importCompany(options) {
-    const logins = await addImportedCompany(db, options);
+    const logins = await addCompany(options);
     const [manager, employee] = [
       await signInOverHttp(logins.manager),
       await signInOverHttp(logins.employee),
     ];
+    await imported(db, logins.companyId);
     return { ...logins, logins, manager, employee };
   }
   return { db, importCompany };

@@ -12,6 +12,7 @@ import { join } from 'node:path';
 import plist from 'plist';
 import { fromRoot } from '../../dev/stack/root.js';
 import { LANGUAGES, linkTo } from '../../functions/domain/index.js';
+import { readJson } from '../support/readJson.js';
 
 const read = path => readFileSync(fromRoot(path), 'utf8');
 const captures = (text, pattern) =>
@@ -32,7 +33,7 @@ const xcodeSetting = name =>
   captures(project, new RegExp(`\\t${name} = (.*);`, 'g'));
 
 test("iOS has package.json's version, in the form that Gradle can number", () => {
-  const { version } = JSON.parse(read('package.json'));
+  const { version } = readJson('package.json');
   expect(version).toMatch(/^\d+\.\d{1,3}\.\d{1,3}$/);
   expect(xcodeSetting('MARKETING_VERSION')).toEqual([version, version]);
 });
@@ -43,7 +44,7 @@ test('both have one app id', () => {
 });
 
 test('both start the component that the entries register', () => {
-  const { name } = JSON.parse(read('app.json'));
+  const { name } = readJson('app.json');
   expect(read(`${KOTLIN}/MainActivity.kt`)).toContain(`String = "${name}"`);
   expect(read('ios/Alinha/SceneDelegate.swift')).toContain(
     `withModuleName: "${name}"`,

@@ -2,7 +2,6 @@
 // few milliseconds. So tests let a write land first, and wait for it by reading.
 import { setTimeout as wait } from 'node:timers/promises';
 import { readDocument } from '../../functions/firestore/documents.js';
-import { addCompany, signInOverHttp } from './wire.js';
 
 const READ_EVERY_MS = 50;
 const GIVE_UP_AFTER_MS = 150 * 1000;
@@ -18,11 +17,3 @@ export async function mirrored(db, path, isWanted = Boolean) {
 }
 
 export const imported = (db, companyId) => mirrored(db, `imports/${companyId}`);
-
-/** A new company at the carrier, brought into Firestore by its manager's first sign-in. */
-export async function addImportedCompany(db, options) {
-  const company = await addCompany(options);
-  await signInOverHttp(company.manager);
-  await imported(db, company.companyId);
-  return company;
-}
